@@ -1,0 +1,5 @@
+export * from './entries';
+export { getEntryFields, getEntryRowFields } from './entrySql';
+export * from './pages';
+export * from './pageTypes';
+export * from './summary';

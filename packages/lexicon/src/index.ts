@@ -1,0 +1,4 @@
+export * from './conjugation';
+export * from './content';
+export * from './entries';
+export * from './text';
