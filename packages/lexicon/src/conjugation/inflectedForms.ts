@@ -3,6 +3,11 @@ import { DEFAULT_CONJUGATION_OPTIONS } from './options';
 import { AGREEMENTS, createParadigm, formatForm } from './paradigm';
 import type { ConjugationOptions, VerbProfile } from './types';
 
+/** Applies the 1990 rule for î and û. */
+export function removeCircumflex(word: string): string {
+  return word.replace(/î/g, 'i').replace(/û/g, 'u');
+}
+
 /**
  * The 1990 spelling of a regular verb whose stem has î or û ("bruler"), if it differs.
  * "jeûner" keeps its accent, which separates it from "jeune".
@@ -10,7 +15,7 @@ import type { ConjugationOptions, VerbProfile } from './types';
 export function getReformedInfinitive(profile: VerbProfile): string | undefined {
   const { infinitive, modelId } = profile;
   if (getConjugationModel(modelId).group === 3 || infinitive === 'jeûner') return undefined;
-  const reformed = infinitive.replace(/î/g, 'i').replace(/û/g, 'u');
+  const reformed = removeCircumflex(infinitive);
   return reformed === infinitive ? undefined : reformed;
 }
 
