@@ -1,0 +1,29 @@
+import type { SourceName } from '../sources/types';
+import type { LexiconSense, MergedEntry, Section } from './types';
+
+export function createSense(definition: string): LexiconSense {
+  return { definition, labels: [], depth: 0, isOffensive: false, examples: [] };
+}
+
+export function createSection(
+  source: SourceName,
+  category: string,
+  senses: LexiconSense[],
+): Section {
+  return {
+    source,
+    category,
+    senses,
+    etymologies: [],
+    attestation: null,
+    synonyms: [],
+    antonyms: [],
+    paronyms: [],
+    notes: [],
+  };
+}
+
+/** Returns the senses in display order: the edited ones, then those of the sources. */
+export function listSenses(entry: Pick<MergedEntry, 'edited' | 'sections'>): LexiconSense[] {
+  return [...(entry.edited?.senses ?? []), ...entry.sections.flatMap((section) => section.senses)];
+}

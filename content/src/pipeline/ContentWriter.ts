@@ -1,0 +1,69 @@
+import type { Database, Statement } from 'better-sqlite3';
+import type { ResolvedSource, SourceName } from '../sources/types';
+
+export type Row = Record<string, string | number | boolean | null>;
+
+/** Inserts rows, and stores each shared text once. */
+export class ContentWriter {
+  readonly database: Database;
+  private readonly statements = new Map<string, Statement>();
+  private readonly sourceKeys = new Map<SourceName, number>();
+  private readonly headingKeys = new Map<string, number>();
+  private readonly sentenceKeys = new Map<string, number>();
+  private readonly citationKeys = new Map<string, number>();
+
+  constructor(database: Database, sources: ResolvedSource[]) {
+    this.database = database;
+    for (const { definition } of sources) {
+      const { name, title, credit, license, description, url } = definition;
+      this.sourceKeys.set(
+        name,
+        this.insertRow('sources', { name, title, credit, license, description, url }),
+      );
+    }
+  }
+
+  /** The properties of `row` are column names. Returns the rowid, in a table that has one. */
+  insertRow(table: string, row: Row): number {
+    const columns = Object.keys(row);
+    const target = `${table} (${columns.join()})`;
+    let statement = this.statements.get(target);
+    if (!statement) {
+      statement = this.database.prepare(
+        `INSERT INTO ${target} VALUES (${columns.map(() => '?').join()})`,
+      );
+      this.statements.set(target, statement);
+    }
+    const values = Object.values(row).map((value) =>
+      typeof value === 'boolean' ? Number(value) : value,
+    );
+    return Number(statement.run(values).lastInsertRowid);
+  }
+
+  getSourceKey(name: SourceName): number {
+    const key = this.sourceKeys.get(name);
+    if (key === undefined) throw new Error(`Source "${name}" is not part of this build`);
+    return key;
+  }
+
+  internHeading(title: string): number {
+    return this.internRow(this.headingKeys, title, 'headings', { title });
+  }
+
+  internSentence(text: string): number {
+    return this.internRow(this.sentenceKeys, text, 'sentences', { text });
+  }
+
+  internCitation(author: string, work: string): number {
+    return this.internRow(this.citationKeys, `${author}\n${work}`, 'citations', { author, work });
+  }
+
+  private internRow(keys: Map<string, number>, identity: string, table: string, row: Row): number {
+    let key = keys.get(identity);
+    if (key === undefined) {
+      key = this.insertRow(table, row);
+      keys.set(identity, key);
+    }
+    return key;
+  }
+}

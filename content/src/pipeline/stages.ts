@@ -1,0 +1,19 @@
+import { writeEntries } from '../entries/writeEntries';
+import type { ProperNounProvider, Stage } from './types';
+
+/** Each provider adds entries before the keys are assigned. */
+export const PROPER_NOUN_PROVIDERS: ProperNounProvider[] = [];
+
+/** In execution order. A stage may read the tables that earlier stages wrote. */
+export const STAGES: Stage[] = [{ name: 'entries', run: writeEntries }];
+
+/** Returns the stages named in `names`, and `entries`, which every table refers to. */
+export function selectStages(names?: string[]): Stage[] {
+  if (!names) return STAGES;
+  const knownNames = STAGES.map((stage) => stage.name);
+  const unknownName = names.find((name) => !knownNames.includes(name));
+  if (unknownName !== undefined) {
+    throw new Error(`Unknown stage "${unknownName}", expected one of: ${knownNames.join(', ')}`);
+  }
+  return STAGES.filter(({ name }) => name === 'entries' || names.includes(name));
+}

@@ -1,0 +1,32 @@
+import type { Lexicon } from '../lexicon/Lexicon';
+import type { ProperNoun, Reading } from '../lexicon/types';
+import type { SourceDirectories } from '../sources/types';
+import type { ContentWriter } from './ContentWriter';
+
+export interface BuildInputs {
+  sources: SourceDirectories;
+  /** Holds the text written for Lutrin: `entries/`, `guides/` and so on. */
+  textDirectory: string;
+  log: (message: string) => void;
+  /** Records a broken reference in Lutrin's own text. It fails a strict build. */
+  reportDefect: (message: string) => void;
+}
+
+export interface StageContext extends BuildInputs {
+  lexicon: Lexicon;
+  writer: ContentWriter;
+}
+
+export interface Stage {
+  name: string;
+  run: (context: StageContext) => void | Promise<void>;
+}
+
+export interface ProperNounInputs extends BuildInputs {
+  /** Wiktionnaire's proper nouns. They become entries only through a provider. */
+  readings: Reading[];
+  /** Returns the Zipf frequency of a capitalized word in the corpora, or 0. */
+  getCorpusFrequency: (word: string) => number;
+}
+
+export type ProperNounProvider = (inputs: ProperNounInputs) => ProperNoun[];
