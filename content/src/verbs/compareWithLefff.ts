@@ -16,6 +16,8 @@ export interface LefffDifference {
 export interface LefffComparison {
   verbCount: number;
   formCount: number;
+  /** Left out of `formCount`: Lefff inflects every participle, even those of "dormir" and "être". */
+  invariableParticipleFormCount: number;
   /** From 0 to 1. */
   agreementRate: number;
   differences: LefffDifference[];
@@ -53,11 +55,23 @@ export function compareWithLefff(profiles: VerbProfile[]): LefffComparison {
   const sharedVerbs = Object.entries(groupBy(profiles, 'infinitive')).filter(([infinitive]) =>
     LEFFF_VERBS.has(infinitive),
   );
-  const forms = sharedVerbs.flatMap(([infinitive, homonyms]) => alignForms(infinitive, homonyms));
+  const allForms = sharedVerbs.flatMap(([infinitive, homonyms]) =>
+    alignForms(infinitive, homonyms),
+  );
+  const invariableVerbs = new Set(
+    profiles
+      .filter((profile) => profile.hasInvariableParticiple)
+      .map(({ infinitive }) => infinitive),
+  );
+  const forms = allForms.filter(
+    ({ infinitive, tense, cellIndex }) =>
+      tense !== 'pastParticiple' || cellIndex === 0 || !invariableVerbs.has(infinitive),
+  );
   const differences = forms.filter(({ expected, actual }) => !actual.includes(expected));
   return {
     verbCount: sharedVerbs.length,
     formCount: forms.length,
+    invariableParticipleFormCount: allForms.length - forms.length,
     agreementRate: forms.length === 0 ? 0 : 1 - differences.length / forms.length,
     differences,
   };

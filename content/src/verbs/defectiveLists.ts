@@ -5,7 +5,6 @@ import { parseVerbList } from './parseVerbList';
 export const IMPERSONAL_VERBS = parseVerbList(`
   apparoir brouillasser bruiner brumasser brumer chaloir crachiner falloir neigeoter neiger
   pleuvasser pleuviner pleuvioter pleuvoir pleuvoter pluviner refalloir reneiger repleuvoir venter
-  verglacer
 `);
 
 /** Used in the third person only, singular and plural. */

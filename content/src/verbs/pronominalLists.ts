@@ -17,15 +17,15 @@ export const ALWAYS_PRONOMINAL_VERBS = parseVerbList(`
 
 /** The reflexive pronoun is normally an indirect object. */
 export const INVARIABLE_WHEN_PRONOMINAL_VERBS = parseVerbList(`
-  appartenir approprier arroger complaire convenir demander déplaire dire écrire entre-nuire
-  entrenuire figurer jurer mentir nuire obéir pardonner parler permettre plaire procurer promettre
-  redire reparler répondre reprocher ressembler rire souhaiter sourire succéder suffire survivre
-  téléphoner
+  appartenir approprier arroger autosuffire complaire convenir demander déplaire dire écrire
+  entre-nuire entrenuire figurer jurer mentir nuire obéir pardonner parler permettre plaire
+  procurer promettre redire reparler répondre reprocher ressembler rire souhaiter sourire succéder
+  suffire survivre téléphoner
 `);
 
 /** Other verbs without a direct object that have a pronominal use. */
 export const PRONOMINAL_INTRANSITIVE_VERBS = parseVerbList(`
-  agir aller douter échapper mourir pouvoir
+  agir aller douter échapper pouvoir
 `);
 
 /** Transitive verbs without a pronominal use. */

@@ -24,5 +24,5 @@ export const DOUBLED_CONSONANT_VERBS = parseVerbList(`
 
 /** The ending suggests a model that does not apply, as when both halves inflect. */
 export const UNSUPPORTED_VERBS = parseVerbList(`
-  assir copier-coller copier-coller-voler couper-coller glisser-déposer moissonner-battre
+  assir copier-coller copier-coller-voler couper-coller glisser-déposer moissonner-battre raller
 `);

@@ -85,8 +85,8 @@ export const INTRANSITIVE_VERBS = parseVerbList(`
   durer échapper émerger errer être évoluer exister faillir falloir flotter fonctionner frémir
   frissonner gémir grelotter hésiter insister intervenir jaillir jouir luire lutter marcher mentir
   mourir nager naître neiger nuire obéir pâlir paraître participer partir parvenir plaire pleuvoir
-  pouvoir procéder profiter progresser provenir réagir recourir redevenir régner renaître renoncer
-  repartir résider résister ressembler rester résulter retentir retomber revenir rire sembler
-  songer sourire succéder suffire surgir survenir survivre tarder trembler tressaillir triompher
-  venir voyager
+  pouvoir procéder profiter progresser provenir réagir recourir redevenir régner reluire renaître
+  renoncer repartir résider résister ressembler rester résulter retentir retomber revenir rire
+  sembler songer sourire succéder suffire surgir survenir survivre tarder trembler tressaillir
+  triompher venir voyager
 `);

@@ -13,7 +13,7 @@ function describeAuxiliary({ pronominal, auxiliaries }: VerbProfile): string {
 
 function describeSoftConsonant({ infinitive }: VerbProfile): string | undefined {
   if (infinitive.endsWith('cer')) return 'Le c prend une cédille devant a et o.';
-  return infinitive.endsWith('ger') ? 'Le g est suivi d’un e devant a et o.' : undefined;
+  return /[^g]ger$/.test(infinitive) ? 'Le g est suivi d’un e devant a et o.' : undefined;
 }
 
 function describeMissingForms(profile: VerbProfile): string | undefined {
@@ -33,6 +33,7 @@ function describeMissingForms(profile: VerbProfile): string | undefined {
 }
 
 function describeParticiple(profile: VerbProfile): string | undefined {
+  if (createParadigm(profile).pastParticiple.flat().length === 0) return undefined;
   if (profile.hasInvariableParticiple) return 'Son participe passé est invariable.';
   return profile.isInvariableWhenPronominal
     ? 'À la forme pronominale, le participe passé ne s’accorde pas avec le sujet.'

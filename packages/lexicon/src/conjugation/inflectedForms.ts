@@ -29,11 +29,15 @@ export function listInflectedForms(profile: VerbProfile): string[] {
   return [...new Set([profile.infinitive, ...forms.map(formatForm)])];
 }
 
-/** The default options, with the agreement that shows `form` if it is a past participle. */
+/** The default options, changed to show `form` if it is a past participle with an agreement. */
 export function getOptionsShowingForm(profile: VerbProfile, form?: string): ConjugationOptions {
   const agreementIndex = createParadigm(profile).pastParticiple.findIndex((variants) =>
     variants.some((variant) => formatForm(variant) === form),
   );
-  // The masculine singular is already in every compound tense.
-  return { ...DEFAULT_CONJUGATION_OPTIONS, ...(agreementIndex > 0 && AGREEMENTS[agreementIndex]) };
+  if (agreementIndex <= 0) return { ...DEFAULT_CONJUGATION_OPTIONS };
+  const options = { ...DEFAULT_CONJUGATION_OPTIONS, ...AGREEMENTS[agreementIndex] };
+  if (profile.auxiliaries.includes('être')) return { ...options, auxiliary: 'être' };
+  return profile.isTransitive
+    ? { ...options, hasPrecedingObject: true }
+    : { ...options, pronominal: profile.pronominal !== 'never' };
 }

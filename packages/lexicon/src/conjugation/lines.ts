@@ -48,7 +48,8 @@ function getParticipleAgreement(context: ConjugationContext, subject: Agreement)
   return options.auxiliary === 'être' ? subject : NO_AGREEMENT;
 }
 
-function listParticiples(context: ConjugationContext, agreement: Agreement): InflectedForm[] {
+function listParticiples(context: ConjugationContext, subject: Agreement): InflectedForm[] {
+  const agreement = getParticipleAgreement(context, subject);
   const index = AGREEMENTS.findIndex(
     ({ gender, number }) => gender === agreement.gender && number === agreement.number,
   );
@@ -67,7 +68,7 @@ function listClauses(
   const headParadigm = tense.isCompound ? context.auxiliaryParadigm : context.paradigm;
   const heads = headParadigm[tense.headTense][personIndex ?? 0] ?? [];
   if (!tense.isCompound) return heads.map((head) => ({ ...base, head }));
-  const participles = listParticiples(context, getParticipleAgreement(context, subjectAgreement));
+  const participles = listParticiples(context, subjectAgreement);
   return heads.flatMap((head) => participles.map((participle) => ({ ...base, head, participle })));
 }
 
@@ -104,11 +105,9 @@ function createPersonalLine(
   return composeLine(context, needsInversionRule ? invertFirstPerson(context, clauses) : clauses);
 }
 
-/** The participle without auxiliary agrees as an adjective does: "mangées". */
+/** The participle without auxiliary, with the agreement that it has in the compound tenses. */
 function createBareParticipleLine(context: ConjugationContext): ConjugationLine {
-  const subject = getSubjectAgreement(context);
-  const agreement = context.options.pronominal ? getParticipleAgreement(context, subject) : subject;
-  const participles = listParticiples(context, agreement);
+  const participles = listParticiples(context, getSubjectAgreement(context));
   if (participles.length === 0) return null;
   return participles.map((participle) => ({ before: '', ...participle, after: '' }));
 }

@@ -32,10 +32,10 @@ function listCellIndexes(profile: VerbProfile, tense: SimpleTense): number[] {
   return getPersonIndexes(profile);
 }
 
-/** Keeps a final c or g soft before a and o: "plaçons", "mangeais". */
+/** Keeps a final c or g soft before a and o: "plaçons", "mangeais". The gg of "jogger" is hard. */
 function softenStem(form: InflectedForm): InflectedForm {
   if (!/^[aâo]/.test(form.ending)) return form;
-  return { ...form, stem: form.stem.replace(/c$/, 'ç').replace(/g$/, 'ge') };
+  return { ...form, stem: form.stem.replace(/c$/, 'ç').replace(/(?<!g)g$/, 'ge') };
 }
 
 /** Every simple form that `profile` has. Throws if its model does not fit its infinitive. */

@@ -58,14 +58,14 @@ export const FIRST_GROUP_MODELS: ConjugationModel[] = [
   {
     id: 'lever',
     group: 1,
-    pattern: /(?<!e)e([cglmnpst]|vr?)er$/,
+    pattern: /(?<!e)e([cglmnprst]|vr?)er$/,
     ...GRAVE_ACCENT,
     note: 'Le e du radical prend un accent grave devant une syllabe muette.',
   },
   {
     id: 'céder',
     group: 1,
-    pattern: /é([bcdfgj-np-tvz]+|ch|[gq]u)er$/,
+    pattern: /é([bcdfgj-np-tvz]+|y|ch|[gq]u)er$/,
     ...createParts('é$1', 'è$1'),
     future: 'é$1.erai',
     variants: [{ future: 'è$1.erai' }],

@@ -1,6 +1,8 @@
 import type { ConjugationModel } from '../types';
 import { createPresentInE, createPresentInS, createPresentWithoutT } from './templates';
 
+const SECOND_GROUP_PRESENT = '.is .is .it iss.ons iss.ez iss.ent';
+
 export const IR_MODELS: ConjugationModel[] = [
   {
     id: 'venir',
@@ -146,6 +148,7 @@ export const IR_MODELS: ConjugationModel[] = [
     simplePast: '.is',
     future: '.irai',
     pastParticiple: '.i',
+    variants: [{ present: SECOND_GROUP_PRESENT }],
   },
   {
     id: 'ouïr',
@@ -178,10 +181,19 @@ export const IR_MODELS: ConjugationModel[] = [
     pastParticiple: '.ï',
   },
   {
+    id: 'rassir',
+    group: 2,
+    pattern: /(?<=^rass)ir$/,
+    present: SECOND_GROUP_PRESENT,
+    simplePast: '.is',
+    future: '.irai',
+    pastParticiple: '.is',
+  },
+  {
     id: 'finir',
     group: 2,
     pattern: /(?<!o)ir$/,
-    present: '.is .is .it iss.ons iss.ez iss.ent',
+    present: SECOND_GROUP_PRESENT,
     simplePast: '.is',
     future: '.irai',
     pastParticiple: '.i',

@@ -112,7 +112,7 @@ export const IRREGULAR_MODELS: ConjugationModel[] = [
   {
     id: 'seoir',
     group: 3,
-    pattern: /(?<=^|^mes)seoir$/,
+    pattern: /(?:^se|(?<=^mes)se?)oir$/,
     present: '- - sied. - - sié.ent',
     future: 'sié.rai',
     imperfect: 'sey.ais',
@@ -145,6 +145,7 @@ export const IRREGULAR_MODELS: ConjugationModel[] = [
     imperfect: '-',
     imperative: '-',
     presentParticiple: '-',
+    variants: [{ future: 'cher.rai' }],
   },
   {
     id: 'échoir',
@@ -165,5 +166,6 @@ export const IRREGULAR_MODELS: ConjugationModel[] = [
     simplePast: 'fich.ai',
     future: 'fich.erai',
     pastParticiple: 'fich.u',
+    variants: [{ pastParticiple: 'fich.é' }],
   },
 ];

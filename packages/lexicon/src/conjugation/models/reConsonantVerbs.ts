@@ -110,6 +110,7 @@ export const RE_CONSONANT_MODELS: ConjugationModel[] = [
     group: 3,
     pattern: /(?<=fou)tre$/,
     present: createPresentInS('', 't'),
+    simplePast: 't.is',
     future: 't.rai',
     pastParticiple: 't.u',
   },
@@ -149,6 +150,23 @@ export const RE_CONSONANT_MODELS: ConjugationModel[] = [
     pastParticiple: '.û .us .ue .ues',
     variants: [{ future: 'oit.rai', infinitive: 'oit.re' }],
     note: 'L’accent circonflexe le distingue de croire.',
+  },
+  {
+    id: 'recroître',
+    group: 3,
+    pattern: /(?<=^recr)o[iî]tre$/,
+    present: 'oi.s oi.s oî.t oiss.ons oiss.ez oiss.ent',
+    simplePast: '.us',
+    future: 'oît.rai',
+    pastParticiple: '.û .us .ue .ues',
+    variants: [
+      {
+        present: createPresentInS('oi', 'oiss'),
+        future: 'oit.rai',
+        pastParticiple: '.u',
+        infinitive: 'oit.re',
+      },
+    ],
   },
   {
     id: 'accroître',
