@@ -2,12 +2,20 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lutrin_server.models import Account, AuthSession
 from lutrin_server.timestamps import EPOCH
+
+# Built once, since every authenticated request runs one of them.
+SELECT_BY_SESSION = (
+    select(Account.id, Account.last_changed_at, Account.purged_through)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
+)
+LOCK_BY_SESSION = SELECT_BY_SESSION.with_for_update(of=Account)
 
 
 @dataclass(frozen=True)
@@ -33,14 +41,8 @@ async def upsert_account(connection: AsyncConnection, email: str, now: datetime)
 async def find_account_by_session(
     connection: AsyncConnection, session_id: UUID, now: datetime, *, lock: bool
 ) -> AccountState | None:
-    statement = (
-        select(Account.id, Account.last_changed_at, Account.purged_through)
-        .join(AuthSession)
-        .where(AuthSession.id == session_id, AuthSession.expires_at > now)
-    )
-    if lock:
-        statement = statement.with_for_update(of=Account)
-    row = (await connection.execute(statement)).first()
+    statement = LOCK_BY_SESSION if lock else SELECT_BY_SESSION
+    row = (await connection.execute(statement, {"session_id": session_id, "now": now})).first()
     return AccountState(*row) if row else None
 
 

@@ -30,7 +30,12 @@ async def pull_page(
     if position.reset_started_at is None and position.after < account.purged_through:
         position = Continuation(after=EPOCH, reset_started_at=account.last_changed_at)
 
-    changes = await repository.list_changes(connection, account.id, position.after, page_size + 1)
+    changes: list[Change] = []
+    # Most pulls find no change, and the account row suffices to tell.
+    if position.after < account.last_changed_at:
+        changes = await repository.list_changes(
+            connection, account.id, position.after, page_size + 1
+        )
     page = changes[:page_size]
     next_position = None
     if len(changes) > page_size:
