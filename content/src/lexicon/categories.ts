@@ -57,3 +57,8 @@ export function formatCategory(headword: {
 export function stripReflexivePronoun(text: string): string | null {
   return /^(?:se |s’)([\p{L}’-]+)$/u.exec(text)?.[1] ?? null;
 }
+
+/** `isLocution` is the source's opinion, which counts only for a lemma such as "d’accord". */
+export function getWordKind(lemma: string, isLocution: boolean): EntryKind {
+  return lemma.includes(' ') || (isLocution && lemma.includes('’')) ? 'expression' : 'word';
+}

@@ -1,11 +1,17 @@
+import { writeDefinitions } from '../entries/writeDefinitions';
 import { writeEntries } from '../entries/writeEntries';
+import { writeEtymologies } from '../entries/writeEtymologies';
 import type { ProperNounProvider, Stage } from './types';
 
 /** Each provider adds entries before the keys are assigned. */
 export const PROPER_NOUN_PROVIDERS: ProperNounProvider[] = [];
 
 /** In execution order. A stage may read the tables that earlier stages wrote. */
-export const STAGES: Stage[] = [{ name: 'entries', run: writeEntries }];
+export const STAGES: Stage[] = [
+  { name: 'entries', run: writeEntries },
+  { name: 'definitions', run: writeDefinitions },
+  { name: 'etymologies', run: writeEtymologies },
+];
 
 /** Returns the stages named in `names`, and `entries`, which every table refers to. */
 export function selectStages(names?: string[]): Stage[] {

@@ -1,0 +1,67 @@
+import upperFirst from 'lodash/upperFirst';
+import type { PartOfSpeech } from '@lutrin/lexicon';
+import { isMarginal } from './rankSenses';
+import { listSenses } from './sections';
+import type { LexiconEntry, LexiconSense, RatedEntry } from './types';
+
+const COMMON_FREQUENCY = 3.7;
+const RARE_FREQUENCY = 2.5;
+const SHORT_DEFINITION_LENGTH = 160;
+const CONTENT_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective', 'verb', 'adverb'];
+
+/** Slurs and obscenities that make any lemma offensive, although some senses carry no label. */
+const OFFENSIVE_WORD_PATTERN =
+  /(?:^|[ ’-])(?:nègres?|négresses?|négros?|négrillon(?:ne)?s?|bougnoul\p{L}*|bicots?|youpin\p{L}*|youtres?|chinetoques?|niakoués?|bamboulas?|moricaude?s?|pédés?|tarlouzes?|tantouzes?|gouines?|putes?|putains?|salopes?|encul\p{L}+|couilles?|merdes?|chier|niquer|branler|connards?|connasses?)(?:$|[ ,-])/u;
+
+function isOffensiveEntry(entry: RatedEntry, senses: LexiconSense[]): boolean {
+  if (entry.partOfSpeech === 'properNoun') return false;
+  if (entry.edited) return entry.edited.senses[0]?.isOffensive ?? false;
+  const offensiveCount = senses.filter((sense) => sense.isOffensive).length;
+  return (
+    Boolean(senses[0]?.isOffensive) ||
+    offensiveCount * 2 > senses.length ||
+    OFFENSIVE_WORD_PATTERN.test(entry.lemma)
+  );
+}
+
+/** Keeps the first sentence, or failing that the first clause, of a long definition. */
+function shortenDefinition(definition: string): string {
+  if (definition.length <= SHORT_DEFINITION_LENGTH) return definition;
+  const sentence = /^.{15,}?(?:\p{L}{4}|[»)])\.(?= \p{Lu})/u.exec(definition)?.[0] ?? definition;
+  const clause =
+    sentence.length > SHORT_DEFINITION_LENGTH
+      ? /^[^(«]{40,}?(?=\u00a0[;:])/.exec(sentence)?.[0]
+      : undefined;
+  return clause ? `${clause}.` : sentence;
+}
+
+function selectShortDefinition(senses: LexiconSense[], isOffensive: boolean): string {
+  // A definition that ends with a colon only introduces its sub-senses.
+  const candidates = senses.filter(
+    (sense) => !sense.definition.endsWith(':') && (isOffensive || !sense.isOffensive),
+  );
+  const sense =
+    candidates.find((candidate) => !isMarginal(candidate)) ?? candidates[0] ?? senses[0];
+  return shortenDefinition(sense?.definition.replace(/\s:$/, '.') ?? '');
+}
+
+/** Adds what is derived from an entry's senses and frequency. */
+export function describeEntry(entry: RatedEntry, key: number): LexiconEntry {
+  const senses = listSenses(entry);
+  const isOffensive = isOffensiveEntry(entry, senses);
+  const isContentWord =
+    entry.kind === 'word' && CONTENT_PARTS_OF_SPEECH.includes(entry.partOfSpeech);
+  const nounTitle =
+    entry.partOfSpeech === 'noun' ? upperFirst(entry.lemma).replaceAll('’', "'") : null;
+  return {
+    ...entry,
+    key,
+    isOffensive,
+    shortDefinition: selectShortDefinition(entry.edited?.senses.slice(0, 1) ?? senses, isOffensive),
+    isCommon:
+      isContentWord &&
+      (entry.edited !== null || (entry.frequency >= COMMON_FREQUENCY && !senses.every(isMarginal))),
+    isRare: isContentWord && entry.edited === null && entry.frequency < RARE_FREQUENCY,
+    encyclopediaTitle: entry.encyclopediaTitle ?? nounTitle,
+  };
+}
