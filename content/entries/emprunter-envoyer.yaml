@@ -110,7 +110,7 @@
   senses:
     - definition: Qui met son action ou son art au service d'une cause.
       example: C'est une chanteuse engagée.
-      synonyms: [militant, politisé]
+      synonyms: [militant]
       antonyms: [neutre, apolitique]
 - lemma: engagement
   category: n.m.

@@ -141,7 +141,7 @@
       antonyms: [franc, sincère]
     - definition: Qui n'est pas dans le ton.
       example: Ce piano est faux.
-      synonyms: [désaccordé]
+      synonyms: [discordant]
       antonyms: [juste]
 - lemma: faveur
   category: n.f.
