@@ -464,3 +464,19 @@
     - definition: Parole par laquelle on exprime sa gratitude.
       example: Un grand merci à tous les bénévoles.
       synonyms: [remerciement]
+- lemma: même
+  category: adv.
+  senses:
+    - definition: Ajoute un cas auquel on ne s'attendait pas, ou renchérit sur ce qui précède.
+      example: Tout le monde a ri, même le professeur.
+    - definition: Souligne qu'il s'agit exactement de ce lieu ou de ce moment.
+      example: C'est ici même que nous nous sommes rencontrés.
+      synonyms: [précisément, exactement]
+- lemma: même
+  category: adj.
+  senses:
+    - definition: Placé avant le nom, qui n'est pas autre ou ne présente aucune différence.
+      example: Nous avons les mêmes goûts.
+      antonyms: [autre, différent]
+    - definition: Placé après le nom, qui est exactement cela, au plus haut point.
+      example: Elle est la bonté même.

@@ -470,3 +470,11 @@
       synonyms: [sortir]
     - definition: À la forme impersonnelle, être rapporté par la rumeur.
       example: Il paraît qu'elle déménage.
+- lemma: ouais
+  category: adv.
+  senses:
+    - definition: Marque l'accord, sur un ton relâché, enthousiaste ou sceptique.
+      labels: [familier]
+      example: Ouais, j'arrive dans cinq minutes.
+      synonyms: [oui]
+      antonyms: [non]
