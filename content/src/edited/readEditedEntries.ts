@@ -72,7 +72,8 @@ const ENTRY_SCHEMA = z.strictObject({
 export function readEditedEntries(textDirectory: string): EditedEntry[] {
   return readYamlLists(path.join(textDirectory, 'entries'), ENTRY_SCHEMA, 'lemma').map((item) => {
     const { lemma, fileName, forms, senses } = item;
-    const [partOfSpeech, gender = null]: [PartOfSpeech, (Gender | null)?] = CATEGORIES[item.category];
+    const [partOfSpeech, gender = null]: [PartOfSpeech, (Gender | null)?] =
+      CATEGORIES[item.category];
     const headword = {
       lemma,
       partOfSpeech,

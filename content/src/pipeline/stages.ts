@@ -1,6 +1,7 @@
 import { writeDefinitions } from '../entries/writeDefinitions';
 import { writeEntries } from '../entries/writeEntries';
 import { writeEtymologies } from '../entries/writeEtymologies';
+import { writeUsageNotes } from '../usage-notes/writeUsageNotes';
 import type { ProperNounProvider, Stage } from './types';
 
 /** Each provider adds entries before the keys are assigned. */
@@ -11,6 +12,7 @@ export const STAGES: Stage[] = [
   { name: 'entries', run: writeEntries },
   { name: 'definitions', run: writeDefinitions },
   { name: 'etymologies', run: writeEtymologies },
+  { name: 'usage-notes', run: writeUsageNotes },
 ];
 
 /** Returns the stages named in `names`, and `entries`, which every table refers to. */
