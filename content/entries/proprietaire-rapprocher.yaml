@@ -193,7 +193,7 @@
     - definition: Qui est sans mélange ni souillure.
       example: L'eau de cette source est pure.
       synonyms: [limpide, propre, sain, clair]
-      antonyms: [impur, pollué]
+      antonyms: [impur]
     - definition: Exempt de tout mal moral.
       example: Ses intentions sont pures.
       synonyms: [innocent, honnête, désintéressé]
@@ -206,7 +206,7 @@
   senses:
     - definition: Terme injurieux pour une femme qui vend des services sexuels.
       labels: [vulgaire, péjoratif]
-      example: Dans ce roman, elle joue les putains au grand cœur.
+      example: Elle joue le rôle d'une putain au grand cœur.
       synonyms: [prostituée, catin (vieilli)]
 - lemma: putain
   category: interj.

@@ -227,7 +227,7 @@
   etymology: Emprunté à l'anglais record, « enregistrement ».
   senses:
     - definition: Résultat qui dépasse tous les précédents, notamment en sport.
-      example: Cent mètres en dix secondes, quel record pour le club !
+      example: Cette traversée en six jours est un record.
       synonyms: [exploit, performance, prouesse]
 - lemma: recourir
   category: v.

@@ -319,7 +319,7 @@
   senses:
     - definition: Couvert de taches, de poussière ou de crasse.
       example: Tes mains sont sales.
-      synonyms: [malpropre, crasseux, souillé, crado (fam.)]
+      synonyms: [malpropre, crasseux, crado (fam.)]
       antonyms: [propre, net]
     - definition: Avant le nom, très désagréable ou méprisable.
       labels: [familier]
@@ -454,7 +454,7 @@
   senses:
     - definition: Qui vit ou pousse librement dans la nature.
       example: Le sanglier est un animal sauvage.
-      antonyms: [domestique, apprivoisé]
+      antonyms: [domestique]
     - definition: Que l'homme n'a pas transformé.
       example: Nous longeons une côte sauvage.
       synonyms: [vierge, inhabité, désert]

@@ -27,7 +27,7 @@
   senses:
     - definition: Qui ne contient pas ou plus d'eau.
       example: Le sol est sec en été.
-      synonyms: [aride, desséché]
+      synonyms: [aride]
       antonyms: [humide, mouillé]
     - definition: Sans douceur ni amabilité.
       example: Il a répondu d'un ton sec.
@@ -391,7 +391,7 @@
     - definition: Qui est sans compagnie ou sans aide.
       example: Il se sent seul dans cette ville.
       synonyms: [isolé, esseulé, solitaire, délaissé]
-      antonyms: [entouré, accompagné]
+      antonyms: [accompagné]
     - definition: À l'exclusion de tout autre.
       example: C'est mon seul regret.
       synonyms: [unique]

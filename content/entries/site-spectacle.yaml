@@ -442,7 +442,7 @@
       example: Il nous accueille avec un grand sourire.
   analogies:
     visage: [lèvre, fossette, commissure, rictus, risette]
-    nuances: [radieux, timide, narquois, complice, crispé]
+    nuances: [radieux, timide, narquois, complice, moqueur]
 - lemma: soutenir
   category: v.
   etymology: Du latin sustinere.
@@ -503,7 +503,7 @@
   senses:
     - definition: Propre à une personne, à un usage, à une occasion.
       example: Il faut un outil spécial.
-      synonyms: [particulier, spécifique, adapté]
+      synonyms: [particulier, spécifique]
       antonyms: [ordinaire, général]
     - definition: Qui déroute par son caractère inhabituel.
       example: Son humour est un peu spécial.

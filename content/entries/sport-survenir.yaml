@@ -371,7 +371,7 @@
   senses:
     - definition: Qui n'a aucun doute.
       example: Je suis sûr de l'avoir vu.
-      synonyms: [certain, convaincu, persuadé]
+      synonyms: [certain, convaincu]
       antonyms: [incertain]
     - definition: Dont on ne peut douter, à quoi l'on peut se fier.
       example: Je le tiens de source sûre.
