@@ -1,7 +1,10 @@
+import { writeCooccurrences } from '../cooccurrences/writeCooccurrences';
 import { writeDefinitions } from '../entries/writeDefinitions';
 import { writeEntries } from '../entries/writeEntries';
 import { writeEtymologies } from '../entries/writeEtymologies';
 import { writeUsageNotes } from '../usage-notes/writeUsageNotes';
+import { writeQuotations } from '../quotations/writeQuotations';
+import { writeTimelines } from '../timelines/writeTimelines';
 import type { ProperNounProvider, Stage } from './types';
 
 /** Each provider adds entries before the keys are assigned. */
@@ -12,6 +15,9 @@ export const STAGES: Stage[] = [
   { name: 'entries', run: writeEntries },
   { name: 'definitions', run: writeDefinitions },
   { name: 'etymologies', run: writeEtymologies },
+  { name: 'timelines', run: writeTimelines },
+  { name: 'quotations', run: writeQuotations },
+  { name: 'cooccurrences', run: writeCooccurrences },
   { name: 'usage-notes', run: writeUsageNotes },
 ];
 

@@ -7,7 +7,14 @@ import type { ResolvedSource } from '../sources/types';
 import type { Stage } from './types';
 
 const CODE_DIRECTORIES = ['content/src', 'packages/lexicon/src'];
-const TEXT_DIRECTORIES = ['entries', 'usage-notes', 'proper-nouns', 'guides', 'cooccurrences'];
+const TEXT_DIRECTORIES = [
+  'entries',
+  'usage-notes',
+  'proper-nouns',
+  'guides',
+  'cooccurrences',
+  'littre',
+];
 const IGNORED_PATH_PATTERN = /(?:^|\/)(?:__tests__\/|extractor\/|\.)/;
 const VERSION_LENGTH = 16;
 
