@@ -1,0 +1,2 @@
+export * from './httpSyncClient';
+export * from './syncClient';

@@ -1,0 +1,12 @@
+export * from './attachEntries';
+export * from './favorites';
+export * from './favoriteSync';
+export * from './gameSessions';
+export * from './history';
+export * from './hooks';
+export { NewerSchemaError } from './migrations';
+export * from './openUserDatabase';
+export * from './settings';
+export * from './syncState';
+export * from './taskQueue';
+export type { PageRange, UserDatabase } from './userDatabase';
