@@ -4,6 +4,7 @@ import { writeEntries } from '../entries/writeEntries';
 import { writeEtymologies } from '../entries/writeEtymologies';
 import { writeUsageNotes } from '../usage-notes/writeUsageNotes';
 import { writeQuotations } from '../quotations/writeQuotations';
+import { writeSearchIndexes } from '../search/writeSearchIndexes';
 import { writeTimelines } from '../timelines/writeTimelines';
 import type { ProperNounProvider, Stage } from './types';
 
@@ -19,6 +20,7 @@ export const STAGES: Stage[] = [
   { name: 'quotations', run: writeQuotations },
   { name: 'cooccurrences', run: writeCooccurrences },
   { name: 'usage-notes', run: writeUsageNotes },
+  { name: 'search', run: writeSearchIndexes },
 ];
 
 /** Returns the stages named in `names`, and `entries`, which every table refers to. */

@@ -1,8 +1,11 @@
 import type { Handler } from './defineHandler';
 import { handleConjugateVerb, handleGetEntry, handleGetStats } from './entryHandlers';
+import { handleLookupToken, handleSearch } from './searchHandlers';
 
 /** The operations of `content:query`, by name. */
 export const HANDLERS: Record<string, Handler> = {
+  search: handleSearch,
+  lookupToken: handleLookupToken,
   getEntry: handleGetEntry,
   conjugateVerb: handleConjugateVerb,
   getStats: handleGetStats,

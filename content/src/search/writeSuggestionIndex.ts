@@ -1,0 +1,27 @@
+import type { Database } from 'better-sqlite3';
+import { getDeletionKeys, getLetterMask, getPhoneticIndexKey } from '@lutrin/lexicon';
+
+/** The inflections of rarer words are reached through their lemma only. */
+const MIN_INFLECTION_FREQUENCY = 1;
+
+interface Word {
+  normalized: string;
+  form: string;
+  frequency: number;
+}
+
+// With max(), SQLite takes the other columns from the most frequent row of each group.
+const WORDS_SQL = `SELECT f.normalized, f.form, max(f.frequency) AS frequency
+  FROM forms f JOIN entries e ON e.key = f.entry_key
+  WHERE f.form = e.lemma OR (f.frequency >= ${MIN_INFLECTION_FREQUENCY} AND instr(f.form, ' ') = 0)
+  GROUP BY f.normalized ORDER BY f.normalized`;
+
+export function writeSuggestionIndex(database: Database): void {
+  const insertWord = database.prepare('INSERT INTO suggestion_words VALUES (?, ?, ?, ?)');
+  const insertKeys = database.prepare('INSERT INTO suggestion_index (rowid, keys) VALUES (?, ?)');
+  const words = database.prepare<[], Word>(WORDS_SQL).all();
+  for (const [key, { normalized, form, frequency }] of words.entries()) {
+    insertWord.run(key, getLetterMask(normalized), normalized, Math.round(frequency * 100));
+    insertKeys.run(key, [...getDeletionKeys(normalized), getPhoneticIndexKey(form)].join(' '));
+  }
+}

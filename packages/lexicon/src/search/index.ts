@@ -1,0 +1,8 @@
+export * from './indexKeys';
+export { lookupToken } from './lookupToken';
+export { getMeaningTerms } from './meaningTerms';
+export { MAX_QUERY_LENGTH, splitWords } from './queryText';
+export { SEARCH_SCHEMA } from './schema';
+export { searchByMeaning } from './searchByMeaning';
+export { searchEntries } from './searchEntries';
+export * from './types';

@@ -1,0 +1,41 @@
+import type { EntryRow } from '../content';
+import { normalizeText } from '../text';
+import { sortByScore, toEntryRow } from './formMatches';
+import type { FormMatch } from './formMatches';
+import type { StrippedQuery } from './queryText';
+
+/** Larger than any Zipf frequency, so that frequency only orders a tier. */
+const TIER_SCORE = 10;
+const CASE_MISMATCH_PENALTY = 2;
+const PROPER_NOUN_PENALTY = 0.5;
+/** An unaccented query counts as a deliberate spelling only for a word at least this frequent. */
+const MIN_UNACCENTED_FREQUENCY = 3;
+
+/** Lowers the case and expands the ligatures, and keeps the accents. */
+export function foldCase(text: string): string {
+  return text.toLowerCase().replace(/œ/g, 'oe').replace(/æ/g, 'ae');
+}
+
+/** Returns the form's Zipf frequency, adjusted for the case and the context of `query`. */
+export function getFormScore(match: FormMatch, query: StrippedQuery): number {
+  const { form, frequency, partOfSpeech } = match;
+  const lacksCapital = form !== form.toLowerCase() && query.text === query.text.toLowerCase();
+  return (
+    frequency +
+    (query.prefersVerb && partOfSpeech === 'verb' ? 2 * TIER_SCORE : 0) -
+    (lacksCapital ? CASE_MISMATCH_PENALTY : 0) -
+    (partOfSpeech === 'properNoun' ? PROPER_NOUN_PENALTY : 0)
+  );
+}
+
+/** Orders exact matches: the spelling typed, then lemmas before inflections, then by frequency. */
+export function rankExactMatches(matches: FormMatch[], query: StrippedQuery): EntryRow[] {
+  const typed = foldCase(query.text);
+  const hasAccents = typed !== normalizeText(typed);
+  return sortByScore(matches, (match) => {
+    const isTypedSpelling =
+      foldCase(match.form) === typed && (hasAccents || match.frequency >= MIN_UNACCENTED_FREQUENCY);
+    const tier = 2 * Number(isTypedSpelling) + Number(match.form === match.entry.lemma);
+    return tier * TIER_SCORE + getFormScore(match, query);
+  }).map(toEntryRow);
+}

@@ -1,0 +1,36 @@
+/** The indexes that the build precomputes for search. The FTS5 tables store no text. */
+export const SEARCH_SCHEMA = `
+-- The forms that hold a space, a hyphen or an apostrophe, by their letters alone.
+CREATE TABLE compound_forms (
+  compact TEXT NOT NULL,
+  normalized TEXT NOT NULL,
+  PRIMARY KEY (compact, normalized)
+) WITHOUT ROWID;
+
+-- A narrow copy of the lemmas, for the patterns that start with a wildcard.
+CREATE TABLE wildcard_lemmas (
+  entry_key INTEGER PRIMARY KEY REFERENCES entries,
+  letter_mask INTEGER NOT NULL,
+  normalized TEXT NOT NULL
+);
+
+-- The words of each multiword lemma. The rowid is the entry's key.
+CREATE VIRTUAL TABLE expression_index USING fts5 (words, content = '', columnsize = 0, detail = none);
+
+-- The normalized forms that can be suggested.
+CREATE TABLE suggestion_words (
+  key INTEGER PRIMARY KEY,
+  letter_mask INTEGER NOT NULL,
+  normalized TEXT NOT NULL,
+  centizipf INTEGER NOT NULL -- the Zipf frequency times 100
+);
+
+-- The deletion keys and the phonetic key of each row of suggestion_words.
+CREATE VIRTUAL TABLE suggestion_index USING fts5 (keys, content = '', columnsize = 0, detail = none);
+
+-- The senses that search by meaning can return, best first.
+CREATE TABLE meaning_senses (key INTEGER PRIMARY KEY, sense_key INTEGER NOT NULL REFERENCES senses);
+
+-- The terms of each row of meaning_senses.
+CREATE VIRTUAL TABLE meaning_index USING fts5 (terms, content = '', columnsize = 0, detail = none);
+`;
