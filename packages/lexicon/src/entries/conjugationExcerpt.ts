@@ -1,14 +1,18 @@
-import { conjugateVerb, formatConjugationVariant } from '../conjugation';
-import type { VerbProfile } from '../conjugation';
+import { conjugateVerb, formatConjugationVariant, type VerbProfile } from '../conjugation';
 
-const EXCERPT_LINE_COUNT = 4;
+const EXCERPT_TENSE_KEYS = [
+  'indicatif/présent',
+  'indicatif/passé composé',
+  'indicatif/futur simple',
+  'subjonctif/présent',
+];
 
-/** Returns the number of tenses, and the first lines of the first one. */
+/** Returns the number of tenses, and the first form of the tenses that characterize a verb. */
 export function getConjugationExcerpt(profile: VerbProfile): { count: number; excerpt: string } {
   const tenses = conjugateVerb(profile).moods.flatMap((mood) => mood.tenses);
-  const variants = (tenses[0]?.lines ?? []).flatMap((line) => line?.[0] ?? []);
-  return {
-    count: tenses.length,
-    excerpt: variants.slice(0, EXCERPT_LINE_COUNT).map(formatConjugationVariant).join(', '),
-  };
+  const forms = EXCERPT_TENSE_KEYS.flatMap((key) => {
+    const variant = tenses.find((tense) => tense.key === key)?.lines.find(Boolean)?.[0];
+    return variant ? [formatConjugationVariant(variant)] : [];
+  });
+  return { count: tenses.length, excerpt: forms.join(', ') || profile.infinitive };
 }

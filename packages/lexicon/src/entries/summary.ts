@@ -111,6 +111,8 @@ export async function getSummary(database: SqlDatabase, entryId: number): Promis
   const stored = await queryJson<StoredSummary>(database, SUMMARY_SQL, [entryId]);
   if (!stored) return null;
   const { entry, homographs, cards, verbProfile } = stored;
-  const conjugation = verbProfile ? getConjugationExcerpt(verbProfile) : { count: 0, excerpt: null };
+  const conjugation = verbProfile
+    ? getConjugationExcerpt(verbProfile)
+    : { count: 0, excerpt: null };
   return { entry, homographs, cards: { ...cards, conjugation } };
 }

@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowsSkeleton } from './Skeleton';
+import { ReadErrorView, StateView } from './StateView';
+
+interface QueryViewProps<Data> {
+  query: UseQueryResult<Data | null>;
+  skeleton?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** Renders the loading, error and not-found (null) states of `query`, or else its data. */
+export function QueryView<Data>({
+  query,
+  skeleton = <RowsSkeleton />,
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  if (query.isError) return <ReadErrorView onRetry={() => void query.refetch()} />;
+  if (query.data === undefined) return skeleton;
+  if (query.data === null)
+    return <StateView icon="search" title={t('notFound.title')} body={t('notFound.body')} />;
+  return children(query.data);
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { borderWidths, createStyles, radii, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  count?: number;
+}
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={[styles.root, style]}>
+      <View style={styles.track} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'textOnAccent' : 'textSecondary';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityLabel={
+              option.count === undefined ? option.label : `${option.label}, ${option.count}`
+            }
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <AppText variant="control" color={color} isCentered style={styles.label}>
+                {option.label}
+              </AppText>
+              {option.count !== undefined && (
+                <AppText variant="count" color={color}>
+                  {t('number', { value: option.count })}
+                </AppText>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const TRACK_INSET = (sizes.touchTarget - sizes.segment) / 2;
+
+const useStyles = createStyles(({ colors }) => ({
+  root: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: TRACK_INSET },
+  track: {
+    position: 'absolute',
+    top: TRACK_INSET,
+    right: 0,
+    bottom: TRACK_INSET,
+    left: 0,
+    borderRadius: radii.field,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceMuted,
+  },
+  target: { flexGrow: 1, paddingVertical: 2 * TRACK_INSET },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.field - TRACK_INSET,
+  },
+  selectedSegment: { backgroundColor: colors.accent },
+  label: { flexShrink: 1 },
+}));

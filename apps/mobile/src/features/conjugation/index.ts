@@ -1,0 +1,1 @@
+export { ConjugationView } from './ConjugationView';

@@ -1,0 +1,2 @@
+export { DictionaryScreen } from './DictionaryScreen';
+export { SourcesScreen } from './SourcesScreen';

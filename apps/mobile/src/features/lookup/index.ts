@@ -1,0 +1,3 @@
+export { useOpenLookup } from './lookupContext';
+export { LookupHost } from './LookupHost';
+export { TappableSpan, TappableText, TappableWords } from './TappableText';

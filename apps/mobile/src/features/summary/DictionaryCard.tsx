@@ -1,0 +1,99 @@
+import type { DictionaryName, SummaryCard } from '@lutrin/lexicon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Icon, Raised } from '../../components';
+import { borderWidths, createStyles, radii, sizes, spacing } from '../../theme';
+
+interface DictionaryCardProps {
+  dictionary: DictionaryName;
+  card: SummaryCard;
+  onPress(): void;
+}
+
+export function DictionaryCard({
+  dictionary,
+  card: { count, excerpt },
+  onPress,
+}: DictionaryCardProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation(['summary', 'common']);
+  const name = t(`common:dictionaries.${dictionary}`);
+  const isEmpty = count === 0;
+  const isLeading = dictionary === 'definitions';
+
+  const title = (
+    <View style={styles.title}>
+      <Icon name={dictionary} size="sm" color={isEmpty ? 'textTertiary' : 'accentText'} />
+      <AppText
+        variant="control"
+        color={isEmpty ? 'textTertiary' : 'textPrimary'}
+        style={styles.name}
+      >
+        {name}
+        {!isEmpty && (
+          <AppText
+            variant="count"
+            color="textSecondary"
+          >{` ·\u00a0${t('common:number', { value: count })}`}</AppText>
+        )}
+      </AppText>
+    </View>
+  );
+
+  if (isEmpty) {
+    return (
+      <View style={styles.card}>
+        <View
+          accessible
+          role="button"
+          aria-disabled
+          accessibilityLabel={t('emptyCard', { name })}
+          style={[styles.face, styles.emptyFace]}
+        >
+          {title}
+          <AppText variant="category" color="textTertiary">
+            {t('noData')}
+          </AppText>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <Raised
+      accessibilityLabel={t('card', { name, count })}
+      accessibilityHint={excerpt ?? undefined}
+      onPress={onPress}
+      style={styles.card}
+      faceStyle={styles.face}
+    >
+      {title}
+      <AppText
+        variant={isLeading ? 'reading' : 'excerpt'}
+        color={isLeading ? 'textPrimary' : 'textSecondary'}
+        numberOfLines={isLeading ? 4 : 2}
+      >
+        {excerpt}
+      </AppText>
+    </Raised>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { flex: 1 },
+  face: {
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm + spacing.xxs,
+  },
+  emptyFace: {
+    flexGrow: 1,
+    marginBottom: sizes.raisedEdge,
+    borderRadius: radii.button,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.border,
+  },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+export * from './useDebouncedValue';
+export * from './useMeasuredWidth';
+export * from './useOnlineLoad';

@@ -1,0 +1,9 @@
+export { default as common } from './fr/common.json';
+export { default as conjugation } from './fr/conjugation.json';
+export { default as dictionary } from './fr/dictionary.json';
+export { default as encyclopedia } from './fr/encyclopedia.json';
+export { default as launch } from './fr/launch.json';
+export { default as lookup } from './fr/lookup.json';
+export { default as map } from './fr/map.json';
+export { default as search } from './fr/search.json';
+export { default as summary } from './fr/summary.json';

@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { DictionaryScreen, SourcesScreen } from '../features/dictionary';
+import { EncyclopediaScreen } from '../features/encyclopedia';
+import { LookupHost } from '../features/lookup';
+import { MapScreen } from '../features/map';
+import { SearchScreen } from '../features/search';
+import { SummaryScreen } from '../features/summary';
+import type { StackParamList } from '../navigation';
+import { ErrorBoundary } from './ErrorBoundary';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <ErrorBoundary>
+      <LookupHost>{children}</LookupHost>
+    </ErrorBoundary>
+  );
+}
+
+export function TabStack({ rootName }: { rootName: keyof StackParamList }): ReactElement {
+  return (
+    <Stack.Navigator
+      initialRouteName={rootName}
+      screenLayout={renderScreenLayout}
+      // On iOS the back swipe starts from the edge only, since the rest of the width turns pages.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+    >
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Summary" component={SummaryScreen} />
+      <Stack.Screen name="Dictionary" component={DictionaryScreen} />
+      <Stack.Screen name="Encyclopedia" component={EncyclopediaScreen} />
+      <Stack.Screen name="Map" component={MapScreen} />
+      <Stack.Screen name="Sources" component={SourcesScreen} />
+    </Stack.Navigator>
+  );
+}

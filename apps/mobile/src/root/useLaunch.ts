@@ -1,0 +1,36 @@
+import type { SqlDatabase } from '@lutrin/lexicon';
+import { useCallback, useEffect, useState } from 'react';
+import type { AppServices } from '../services';
+
+export interface Databases {
+  contentDatabase: SqlDatabase;
+}
+
+export type LaunchState =
+  | { status: 'opening' | 'installing' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'ready'; databases: Databases };
+
+async function openDatabases(
+  services: AppServices,
+  onInstallStart: () => void,
+): Promise<Databases> {
+  return { contentDatabase: await services.openContentDatabase(onInstallStart) };
+}
+
+/** Opens the databases. Returns the progress and a function that tries again after a failure. */
+export function useLaunch(services: AppServices): [LaunchState, () => void] {
+  const [state, setState] = useState<LaunchState>({ status: 'opening' });
+  const launch = useCallback(() => {
+    openDatabases(services, () => setState({ status: 'installing' })).then(
+      (databases) => setState({ status: 'ready', databases }),
+      (error: unknown) => setState({ status: 'failed', error }),
+    );
+  }, [services]);
+  useEffect(launch, [launch]);
+  const retry = useCallback(() => {
+    setState({ status: 'opening' });
+    launch();
+  }, [launch]);
+  return [state, retry];
+}

@@ -1,0 +1,4 @@
+export * from './context';
+export * from './installContent';
+export type * from './types';
+export * from './useContentQuery';

@@ -1,0 +1,35 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../src/root';
+import type { AppServices } from '../src/services';
+import { createFakeServices } from './fakeServices';
+
+/** Renders the whole app on real SQLite files, and waits for its first screen. */
+export async function renderApp(overrides: Partial<AppServices> = {}): Promise<AppServices> {
+  const services = createFakeServices(overrides);
+  render(<App services={services} />);
+  await screen.findByLabelText('Rechercher un mot');
+  return services;
+}
+
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  const [control] = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(control!));
+}
+
+export function typeQuery(query: string): void {
+  fireEvent.changeText(screen.getByLabelText('Rechercher un mot'), query);
+}
+
+/** Opens the Summary of the first search result whose title is `word`. */
+export async function openWord(word: string): Promise<void> {
+  typeQuery(word);
+  await pressControl(new RegExp(`^${word}(,| →)`));
+  await screen.findByLabelText(/^Définitions · /);
+}
+
+/** `dictionary` is the French name on the Summary's card. */
+export async function openDictionary(word: string, dictionary: string): Promise<void> {
+  await openWord(word);
+  await pressControl(new RegExp(`^${dictionary} · `));
+  await screen.findByRole('link', { name: /^Source/ });
+}
