@@ -1,9 +1,7 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { applyFrenchTypography } from '@lutrin/lexicon';
-import { strFromU8, unzipSync } from 'fflate';
 import { listFiles, readLines } from '../files';
+import { readTatoebaText } from '../frequency/countCorpora';
 import type { StageContext } from '../pipeline/types';
 import type { SourceName } from '../sources/types';
 
@@ -17,7 +15,6 @@ const SENTENCE_BOUNDARY_PATTERN = /(?<=[.!?…])(?<!\bMM?\.) (?=[A-ZÀ-Ý—«])
 /** Every example matches, so no other passage needs hashing. */
 const EXAMPLE_PATTERN = /^[A-ZÀ-Ý][^«»…—]{23,175}[.!?]$/;
 const HASH_LENGTH = 12;
-const TATOEBA_FILE = 'fra-eng/fra.txt';
 
 export function hashPassage(text: string): string {
   const letters = text.replace(/[^\p{L}\p{N}]/gu, '');
@@ -35,9 +32,8 @@ function* listPassages({ lexicon, sources }: StageContext): Generator<Passage> {
     }
   }
   if (sources.tatoeba) {
-    const files = unzipSync(readFileSync(join(sources.tatoeba, 'fra-eng.zip')));
-    for (const line of strFromU8(files[TATOEBA_FILE] ?? new Uint8Array()).split('\n')) {
-      yield { text: collapseSpaces(line.split('\t')[1] ?? ''), source: 'tatoeba' };
+    for (const line of readTatoebaText(sources.tatoeba).split('\n')) {
+      yield { text: collapseSpaces(line), source: 'tatoeba' };
     }
   }
   const novels = sources['eltec-fra'] ? listFiles(sources['eltec-fra'], '.txt') : [];

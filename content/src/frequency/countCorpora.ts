@@ -11,7 +11,7 @@ const TATOEBA_FILE_NAME = 'fra-eng/fra.txt';
 /** The novels are the largest corpus but the oldest, so the modern ones count more. */
 const MODERN_CORPUS_WEIGHT = 2;
 
-function readTatoebaText(directory: string): string {
+export function readTatoebaText(directory: string): string {
   const files = unzipSync(fs.readFileSync(path.join(directory, 'fra-eng.zip')), {
     filter: ({ name }) => name === TATOEBA_FILE_NAME,
   });

@@ -4,7 +4,16 @@ const MIN_LENGTH = 20;
 const MAX_LENGTH = 420;
 const IDEAL_LENGTH = 100;
 const RARE_WORD_FREQUENCY = 3;
-const PENALTIES = { unknownWord: 25, rareWord: 10, digit: 20, omission: 45, fragment: 70 };
+const PENALTIES = {
+  unknownWord: 25,
+  rareWord: 10,
+  digit: 20,
+  omission: 45,
+  fragment: 70,
+  verse: 15,
+  stereotype: 90,
+};
+const STEREOTYPE_PATTERN = /\b(?:[ld]es|aux) femmes\b|\b(?:le|du|beau) sexe\b/i;
 const RESIDUE_PATTERN = /[{}<>|_*#=\\]|https?:/;
 
 function rateWord({ profile }: QuotedWord): number {
@@ -20,8 +29,10 @@ export function computeReadingPenalty(text: string, words: QuotedWord[]): number
   // A single letter or "qu" is an elided word, which the lexicon lists with its apostrophe.
   const fullWords = words.filter((word) => text[word.start + word.text.length] !== '’');
   return (
-    Math.abs(text.length - IDEAL_LENGTH) / 2 +
+    Math.abs(text.length - IDEAL_LENGTH) / 3 +
     fullWords.reduce((sum, word) => sum + rateWord(word), 0) +
+    (/\/ |\n/.test(text) ? PENALTIES.verse : 0) +
+    (STEREOTYPE_PATTERN.test(text) ? PENALTIES.stereotype : 0) +
     (/\d/.test(text) ? PENALTIES.digit : 0) +
     (/[[…]/.test(text) ? PENALTIES.omission : 0) +
     (/^\p{Lu}.*[.!?]$/u.test(text) ? 0 : PENALTIES.fragment)

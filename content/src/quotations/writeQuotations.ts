@@ -20,8 +20,10 @@ interface Candidate {
 const MAX_QUOTATION_COUNT = 100;
 /** An entry with fewer quotations borrows readable ones that its sources put under other words. */
 const SUFFICIENT_QUOTATION_COUNT = 15;
-const MAX_BORROWED_PENALTY = 80;
-const CLASSICAL_LANGUAGE_PENALTY = 10;
+/** Littré's classics outnumber modern prose under common words, so those borrow a few too. */
+const MIN_BORROWED_COUNT = 5;
+const MAX_BORROWED_PENALTY = 75;
+const CLASSICAL_LANGUAGE_PENALTY = 20;
 const CONTEXT_WORD_COUNT = 3;
 
 function getRange({ start, text }: QuotedWord): TextRange {
@@ -50,10 +52,7 @@ function getDuplicateKey({ quotation: { text }, highlight: [start] }: Candidate)
 function selectCandidates(own: Candidate[], borrowed: Candidate[]): Candidate[] {
   const selected = new Map<string, Candidate>();
   const texts = new Set<string>();
-  for (const [candidates, limit] of [
-    [own, MAX_QUOTATION_COUNT],
-    [borrowed, SUFFICIENT_QUOTATION_COUNT],
-  ] as const) {
+  function addCandidates(candidates: Candidate[], limit: number): void {
     for (const candidate of candidates.sort((first, second) => first.penalty - second.penalty)) {
       if (selected.size >= limit) break;
       const key = getDuplicateKey(candidate);
@@ -63,6 +62,8 @@ function selectCandidates(own: Candidate[], borrowed: Candidate[]): Candidate[] 
       texts.add(text);
     }
   }
+  addCandidates(own, MAX_QUOTATION_COUNT);
+  addCandidates(borrowed, Math.max(SUFFICIENT_QUOTATION_COUNT, selected.size + MIN_BORROWED_COUNT));
   return [...selected.values()].sort((first, second) => first.penalty - second.penalty);
 }
 

@@ -64,7 +64,10 @@ export function findOldSpelling(
   const words = quotation.replace(GLOSS_PATTERN, ' ').toLowerCase().match(WORD_PATTERN) ?? [];
   if (words.some((word) => word === lemma || word === `${lemma}s`)) return lemma;
   const foldedLemma = foldSpelling(lemma);
-  const maxDistance = Math.min(MAX_EDIT_COUNT, Math.floor(foldedLemma.length / LETTERS_PER_EDIT));
+  const maxDistance = Math.min(
+    MAX_EDIT_COUNT,
+    Math.floor((foldedLemma.length - 1) / LETTERS_PER_EDIT),
+  );
   let best: { word: string; distance: number } | null = null;
   for (const word of words) {
     const folded = foldSpelling(word);
