@@ -1,5 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
 import type { PartOfSpeech } from '@lutrin/lexicon';
+import { abbreviateRegister } from './labels';
 import { isMarginal } from './rankSenses';
 import { listSenses } from './sections';
 import type { LexiconEntry, LexiconSense, RatedEntry } from './types';
@@ -7,6 +8,7 @@ import type { LexiconEntry, LexiconSense, RatedEntry } from './types';
 const COMMON_FREQUENCY = 3.7;
 const RARE_FREQUENCY = 2.5;
 const SHORT_DEFINITION_LENGTH = 160;
+const ASIDE_PATTERN = /^\([^()]*\) (?=\p{Lu})|(?<=\.) (?:— )?(?:Note d’usage|Note\s:|Voir ).*/gu;
 const CONTENT_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective', 'verb', 'adverb'];
 
 /** Slurs and obscenities that make any lemma offensive, although some senses carry no label. */
@@ -17,10 +19,11 @@ function isOffensiveEntry(entry: RatedEntry, senses: LexiconSense[]): boolean {
   if (entry.partOfSpeech === 'properNoun') return false;
   if (entry.edited) return entry.edited.senses[0]?.isOffensive ?? false;
   const offensiveCount = senses.filter((sense) => sense.isOffensive).length;
+  // "crisser" is neutral, although most of its senses are Québec swear words.
+  const isMostlyOffensive =
+    offensiveCount * 2 > senses.length && abbreviateRegister(senses[0]?.labels ?? []) !== null;
   return (
-    Boolean(senses[0]?.isOffensive) ||
-    offensiveCount * 2 > senses.length ||
-    OFFENSIVE_WORD_PATTERN.test(entry.lemma)
+    Boolean(senses[0]?.isOffensive) || isMostlyOffensive || OFFENSIVE_WORD_PATTERN.test(entry.lemma)
   );
 }
 
@@ -42,7 +45,9 @@ function selectShortDefinition(senses: LexiconSense[], isOffensive: boolean): st
   );
   const sense =
     candidates.find((candidate) => !isMarginal(candidate)) ?? candidates[0] ?? senses[0];
-  return shortenDefinition(sense?.definition.replace(/\s:$/, '.') ?? '');
+  return shortenDefinition(
+    (sense?.definition ?? '').replace(ASIDE_PATTERN, '').replace(/\s:$/, '.'),
+  );
 }
 
 /** Adds what is derived from an entry's senses and frequency. */
@@ -59,8 +64,10 @@ export function describeEntry(entry: RatedEntry, key: number): LexiconEntry {
     isOffensive,
     shortDefinition: selectShortDefinition(entry.edited?.senses.slice(0, 1) ?? senses, isOffensive),
     isCommon:
-      isContentWord &&
-      (entry.edited !== null || (entry.frequency >= COMMON_FREQUENCY && !senses.every(isMarginal))),
+      entry.isCommon ??
+      (isContentWord &&
+        (entry.edited !== null ||
+          (entry.frequency >= COMMON_FREQUENCY && !senses.every(isMarginal)))),
     isRare: isContentWord && entry.edited === null && entry.frequency < RARE_FREQUENCY,
     encyclopediaTitle: entry.encyclopediaTitle ?? nounTitle,
   };

@@ -120,6 +120,8 @@ export interface RatedEntry extends Omit<MergedEntry, 'spellings'> {
   frequency: number;
   /** The Zipf frequency of each spelling as a form of this entry. */
   forms: Map<string, number>;
+  /** Proper nouns only: for a word, it derives from the frequency. */
+  isCommon?: boolean;
 }
 
 export interface LexiconEntry extends RatedEntry {
@@ -140,6 +142,8 @@ export interface ProperNoun {
   category?: string;
   /** Zipf scale. */
   frequency: number;
+  /** A French-speaking reader may have heard of the name. */
+  isCommon?: boolean;
   sections: Section[];
   /** Other spellings that lead to the entry, such as "Hugo". */
   forms: string[];

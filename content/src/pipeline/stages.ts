@@ -3,13 +3,14 @@ import { writeDefinitions } from '../entries/writeDefinitions';
 import { writeEntries } from '../entries/writeEntries';
 import { writeEtymologies } from '../entries/writeEtymologies';
 import { writeUsageNotes } from '../usage-notes/writeUsageNotes';
+import { listProperNouns } from '../proper-nouns/listProperNouns';
 import { writeQuotations } from '../quotations/writeQuotations';
 import { writeSearchIndexes } from '../search/writeSearchIndexes';
 import { writeTimelines } from '../timelines/writeTimelines';
 import type { ProperNounProvider, Stage } from './types';
 
 /** Each provider adds entries before the keys are assigned. */
-export const PROPER_NOUN_PROVIDERS: ProperNounProvider[] = [];
+export const PROPER_NOUN_PROVIDERS: ProperNounProvider[] = [listProperNouns];
 
 /** In execution order. A stage may read the tables that earlier stages wrote. */
 export const STAGES: Stage[] = [
