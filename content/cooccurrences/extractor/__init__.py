@@ -1,0 +1,1 @@
+"""Extracts the cooccurrence table from dependency-parsed corpora."""
