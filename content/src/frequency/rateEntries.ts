@@ -1,5 +1,7 @@
+import sumBy from 'lodash/sumBy';
 import { incrementCount } from '../collections';
 import { isFunctionWord } from '../lexicon/categories';
+import { abbreviateRegister } from '../lexicon/labels';
 import { isMarginal } from '../lexicon/rankSenses';
 import { listSenses } from '../lexicon/sections';
 import type { MergedEntry, RatedEntry } from '../lexicon/types';
@@ -7,62 +9,91 @@ import type { Morphology } from '../morphology/Morphology';
 import type { CorpusCounts } from './CorpusCounts';
 import { estimateFormShares } from './formShares';
 
+interface FormEvidence {
+  form: string;
+  /** Expected, among the entry's occurrences. */
+  share: number;
+  /** In the corpora, for all the entries that have this form. */
+  count: number;
+}
+
 /** The typical Zipf frequency of each of Grammalecte's classes, from the ranks that it spans. */
 const CLASS_FREQUENCIES = [0.8, 0.9, 1, 1.3, 1.8, 2.5, 3.4, 4.4, 5.3, 6.2];
 const CLASS_WEIGHT = 0.3;
 const UNSEEN_COUNT = 0.2;
-const BOUND_QUANTILE = 0.2;
+const RESERVED_SHARE_FACTOR = 0.12;
+const LOWEST_BOUNDS_SHARE = 0.4;
+/** At least this share of a noun's occurrences directly follows a determiner. */
+const DETERMINED_NOUN_SHARE = 0.5;
 /** A verbal expression is matched in the infinitive only. */
 const INFINITIVE_SHARE = 0.3;
-/** The words of "de la" or "il y a" often follow each other without forming the expression. */
-const MAXIMUM_EXPRESSION_FREQUENCY = 5;
+const LITERAL_PHRASE_FREQUENCY = 3;
 const GRAMMATICAL_LEMMAS = new Set(['être', 'avoir', 'pas', 'plus', 'bien', 'ne']);
 
 /**
- * Each form bounds an entry's count by its own count over its expected share. A low quantile of the
+ * Each form bounds an entry's count by its own count over its expected share. The mean of the lowest
  * bounds ignores the forms that belong mostly to other words: "minutes" does not inflate "minuter".
  */
-function estimateCount(shares: [string, number][], counts: CorpusCounts): number {
-  const bounds = shares
-    .map(([form, share]) => ({
-      share,
-      count: (counts.getCount(form) + UNSEEN_COUNT * share) / share,
-    }))
-    .sort((first, second) => first.count - second.count);
-  let cumulativeShare = 0;
-  return (
-    bounds.find(({ share }) => (cumulativeShare += share) >= BOUND_QUANTILE)?.count ?? UNSEEN_COUNT
-  );
+function estimateCount(entry: MergedEntry, forms: FormEvidence[], counts: CorpusCounts): number {
+  const bounds = forms.map(({ form, share, count }) => {
+    const limit =
+      entry.partOfSpeech === 'noun'
+        ? (counts.getAfterDeterminerCount(form) + 1) / DETERMINED_NOUN_SHARE
+        : Infinity;
+    return { share, count: Math.min(count, limit) / share };
+  });
+  bounds.sort((first, second) => first.count - second.count);
+  let remainingShare = LOWEST_BOUNDS_SHARE;
+  let total = 0;
+  for (const { share, count } of bounds) {
+    const weight = Math.min(share, remainingShare);
+    total += weight * count;
+    remainingShare -= weight;
+  }
+  return total / LOWEST_BOUNDS_SHARE + UNSEEN_COUNT;
 }
 
 /** Tells apart the entries that counts cannot, since they have the same forms. */
 function estimatePlausibility(entry: MergedEntry, morphology: Morphology): number {
-  const isGrammatical =
-    isFunctionWord(entry) || (GRAMMATICAL_LEMMAS.has(entry.lemma) && entry.partOfSpeech !== 'noun');
-  if (entry.edited && isGrammatical) return 60;
-  const currentSenses = listSenses(entry).filter((sense) => !isMarginal(sense));
-  const richness = Math.min(1, (currentSenses.length + 0.2) / 6);
-  if (entry.edited) return 2 + richness;
+  const { lemma, partOfSpeech, edited } = entry;
+  if (edited && partOfSpeech === 'article') return 400;
+  if (edited && isFunctionWord(entry)) return 80;
+  if (GRAMMATICAL_LEMMAS.has(lemma) && (partOfSpeech === 'verb' || partOfSpeech === 'adverb'))
+    return 80;
+  const currentSenseCount = sumBy(listSenses(entry), (sense) => Number(!isMarginal(sense)));
+  const richness = Math.min(1, (currentSenseCount + 0.2) / 6);
+  if (edited) return 3 + 2 * richness;
   const isAttested =
     morphology.findRecords(entry).length > 0 || morphology.findForms(entry).length > 0;
   return isAttested ? richness : richness / 8;
 }
 
-function estimatePriorFrequency(entry: MergedEntry, morphology: Morphology): number | undefined {
-  const classes = morphology.findRecords(entry).map((record) => record.frequencyClass);
-  if (classes.length > 0) return CLASS_FREQUENCIES[Math.max(...classes)];
-  return undefined;
-}
-
 /** Separates the words that no corpus has: the better documented, the better known. */
 function estimateUnseenCount(entry: MergedEntry): number {
-  const exampleCount = listSenses(entry).reduce((sum, sense) => sum + sense.examples.length, 0);
+  if (entry.edited) return UNSEEN_COUNT * 20;
+  const exampleCount = sumBy(listSenses(entry), (sense) => sense.examples.length);
   return (
-    UNSEEN_COUNT *
-    (entry.edited ? 10 : 1) *
-    (entry.frequencyBand === null ? 1 : 2) *
-    (1 + Math.min(exampleCount, 4) / 4)
+    UNSEEN_COUNT * (entry.frequencyBand === null ? 1 : 2) * (1 + Math.min(exampleCount, 4) / 4)
   );
+}
+
+/** The words of "mon père" or "la mettre" mostly follow each other without forming the expression. */
+function discountLiteralUses(entry: MergedEntry, frequency: number): number {
+  const excess = frequency - LITERAL_PHRASE_FREQUENCY;
+  if (excess <= 0 || entry.edited) return frequency;
+  const hasMarkedRegister = abbreviateRegister(listSenses(entry)[0]?.labels ?? []) !== null;
+  return LITERAL_PHRASE_FREQUENCY + excess * (hasMarkedRegister ? 0.15 : 0.5);
+}
+
+function estimateFrequency(
+  entry: MergedEntry,
+  corpusFrequency: number,
+  morphology: Morphology,
+): number {
+  if (entry.kind === 'expression') return discountLiteralUses(entry, corpusFrequency);
+  const classes = morphology.findRecords(entry).map((record) => record.frequencyClass);
+  const classFrequency = CLASS_FREQUENCIES[Math.max(...classes)] ?? corpusFrequency;
+  return corpusFrequency + CLASS_WEIGHT * (classFrequency - corpusFrequency);
 }
 
 function roundFrequency(frequency: number): number {
@@ -77,38 +108,42 @@ export function rateEntries(
 ): RatedEntry[] {
   const totalClaims = new Map<string, number>();
   const candidates = entries.map((entry) => {
-    const shares = estimateFormShares(entry);
-    const claim = estimateCount(shares, counts) * estimatePlausibility(entry, morphology);
-    for (const [form, share] of shares) {
-      if (counts.getCount(form) > 0) incrementCount(totalClaims, form, claim * share);
+    const forms = estimateFormShares(entry, counts).map(([form, share]) => ({
+      form,
+      share,
+      count: counts.getCount(form),
+    }));
+    const plausibility =
+      estimatePlausibility(entry, morphology) * counts.getGenderShare(entry.lemma, entry.gender);
+    const claim = estimateCount(entry, forms, counts) * plausibility;
+    for (const { form, share, count } of forms) {
+      if (count > 0) incrementCount(totalClaims, form, claim * share);
     }
-    return { entry, shares, claim };
+    return { entry, forms, claim, plausibility };
   });
 
-  return candidates.map(({ entry, shares, claim }) => {
+  return candidates.map(({ entry, forms, claim, plausibility }) => {
+    // A function word outweighs its homograph, but not after a determiner: "le son", "l’or".
+    const reservedShare = entry.partOfSpeech === 'noun' ? plausibility * RESERVED_SHARE_FACTOR : 0;
     const unseenCount = estimateUnseenCount(entry);
-    const formCounts = shares.map(([form, share]): [string, number] => [
-      form,
-      (counts.getCount(form) * claim * share) / (totalClaims.get(form) ?? 1) + unseenCount * share,
-    ]);
-    const count = formCounts.reduce((sum, [, formCount]) => sum + formCount, 0);
-    const isVerbalExpression = entry.kind === 'expression' && entry.partOfSpeech === 'verb';
-    const corpusFrequency = counts.convertToZipf(
-      isVerbalExpression && count > 2 * unseenCount ? count / INFINITIVE_SHARE : count,
-    );
-    const priorFrequency = estimatePriorFrequency(entry, morphology) ?? corpusFrequency;
-    const frequency = Math.min(
-      corpusFrequency + CLASS_WEIGHT * (priorFrequency - corpusFrequency),
-      entry.kind === 'expression' ? MAXIMUM_EXPRESSION_FREQUENCY : Infinity,
-    );
-    const { spellings: _spellings, ...rest } = entry;
+    const matchedShare =
+      entry.kind === 'expression' && entry.partOfSpeech === 'verb' ? INFINITIVE_SHARE : 1;
+    const ownForms = forms.map(({ form, share, count }) => {
+      const sharedCount = count > 0 ? (count * claim * share) / (totalClaims.get(form) ?? 1) : 0;
+      const reservedCount =
+        form === entry.lemma ? counts.getAfterDeterminerCount(form) * reservedShare : 0;
+      const ownCount = Math.max(sharedCount, reservedCount);
+      return { form, count: ownCount / matchedShare + unseenCount * share };
+    });
+    const entryCount = sumBy(ownForms, 'count');
+    const frequency = estimateFrequency(entry, counts.convertToZipf(entryCount), morphology);
     return {
-      ...rest,
+      ...entry,
       frequency: roundFrequency(frequency),
       forms: new Map(
-        formCounts.map(([form, formCount]) => [
+        ownForms.map(({ form, count }) => [
           form,
-          roundFrequency(frequency + Math.log10(formCount / count)),
+          roundFrequency(frequency + Math.log10(count / entryCount)),
         ]),
       ),
     };

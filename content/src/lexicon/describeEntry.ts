@@ -54,8 +54,11 @@ function selectShortDefinition(senses: LexiconSense[], isOffensive: boolean): st
 export function describeEntry(entry: RatedEntry, key: number): LexiconEntry {
   const senses = listSenses(entry);
   const isOffensive = isOffensiveEntry(entry, senses);
+  // A letter or an acronym owes its frequency to other uses.
   const isContentWord =
-    entry.kind === 'word' && CONTENT_PARTS_OF_SPEECH.includes(entry.partOfSpeech);
+    entry.kind === 'word' &&
+    /^\p{Ll}{2}/u.test(entry.lemma) &&
+    CONTENT_PARTS_OF_SPEECH.includes(entry.partOfSpeech);
   const nounTitle =
     entry.partOfSpeech === 'noun' ? upperFirst(entry.lemma).replaceAll('’', "'") : null;
   return {

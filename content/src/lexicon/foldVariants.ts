@@ -1,4 +1,4 @@
-import { compactText } from '@lutrin/lexicon';
+import { compactText, normalizeText } from '@lutrin/lexicon';
 import { appendToGroup } from '../collections';
 import { stripReflexivePronoun } from './categories';
 import { mergeHeadwordLinks, mergeSectionLinks } from './mergeReadings';
@@ -7,6 +7,9 @@ import type { LexiconSense } from './types';
 
 const CROSS_REFERENCE_PATTERN =
   /^(?:Variante(?: (?:ortho|typo)?graphique|, dans l’orthographe [^,]+,)?|(?:Autre|Ancienne) (?:orthographe|graphie)|Orthographe (?:alternative|rectifiée)|(?:Masculin p|Féminin p|P)luriel|Féminin(?: singulier)?|Forme pronominale) (?:de |d’|du verbe )([^.:(;]+?)\s*(?:\.$|[:(;])|^Voir ([^.,]+)\.$/;
+
+/** The 1990 spelling keeps the circumflex where it tells two words apart. */
+const DISTINCTIVE_CIRCUMFLEX_PATTERN = /^(?:sûr|mûr|dû|jeûn)/;
 
 /** Returns the word that a sense such as "Variante orthographique de goitre." refers to. */
 export function findReferencedWord({ definition }: LexiconSense): string | undefined {
@@ -31,11 +34,14 @@ function absorbEntry(target: DraftEntry, variant: DraftEntry): void {
   for (const form of [variant.lemma, ...variant.variants]) target.variants.add(form);
 }
 
-/** "se démerder" is only "Forme pronominale de démerder": the reference is to its own entry. */
-function removeSelfReferences(entry: DraftEntry): void {
+/** Merging "se démerder" into "démerder" repeats senses, and leaves references to the entry itself. */
+function removeRedundantSenses(entry: DraftEntry): void {
   if (!hasOwnDefinition(entry)) return;
+  const definitions = new Set<string>();
   for (const section of entry.sections) {
     section.senses = section.senses.filter((sense) => {
+      if (definitions.has(sense.definition)) return false;
+      definitions.add(sense.definition);
       const word = findReferencedWord(sense);
       return word === undefined || (stripReflexivePronoun(word) ?? word) !== entry.lemma;
     });
@@ -70,13 +76,29 @@ export function foldVariants(entries: DraftEntry[]): DraftEntry[] {
     absorbedEntries.add(absorbed);
   }
 
-  for (const entry of entries) foldPair(entry, findCounterpart(entry, entry.traditionalSpelling));
+  for (const entry of entries) {
+    foldPair(entry, findCounterpart(entry, entry.traditionalSpelling));
+    if (absorbedEntries.has(entry) || DISTINCTIVE_CIRCUMFLEX_PATTERN.test(entry.lemma)) continue;
+    const plainLemma = entry.lemma.replaceAll('î', 'i').replaceAll('û', 'u');
+    const plain = plainLemma === entry.lemma ? undefined : findCounterpart(entry, plainLemma);
+    if (!plain) continue;
+    // Only the widest extract has "boîter", which is a misspelling and not the traditional form.
+    const isMisspelling = entry.frequencyBand === null && plain.frequencyBand !== null;
+    if (isMisspelling) foldPair(entry, plain);
+    else foldPair(plain, entry);
+  }
 
   for (const entry of entries) {
     const firstSense = entry.sections[0]?.senses[0];
     if (!firstSense || absorbedEntries.has(entry) || hasOwnDefinition(entry)) continue;
     const target = findCounterpart(entry, findReferencedWord(firstSense));
     if (target && firstSense.definition.includes('traditionnelle')) foldPair(target, entry);
+    // A Latin spelling such as "tænia" is a headword in its own right.
+    else if (
+      entry.lemma.includes('æ') &&
+      normalizeText(target?.lemma ?? '') !== normalizeText(entry.lemma)
+    )
+      target?.variants.add(entry.lemma);
     else if (!entry.edited) foldPair(entry, target);
   }
 
@@ -87,11 +109,10 @@ export function foldVariants(entries: DraftEntry[]): DraftEntry[] {
     const content = `${compactText(entry.lemma)}|${entry.category}|${definition}`;
     const twin = entriesByContent.get(content);
     if (!twin || absorbedEntries.has(twin)) entriesByContent.set(content, entry);
-    else if (/[îû]/.test(entry.lemma)) foldPair(twin, entry);
     else foldPair(entry, twin);
   }
 
   const keptEntries = entries.filter((entry) => !absorbedEntries.has(entry));
-  keptEntries.forEach(removeSelfReferences);
+  keptEntries.forEach(removeRedundantSenses);
   return keptEntries;
 }

@@ -18,6 +18,8 @@ import { rankSenses } from './rankSenses';
 import { assertUniqueIds, getEntryId } from './stableIds';
 import type { MergedEntry, ProperNoun, RatedEntry, Reading } from './types';
 
+const LOGGED_VERB_COUNT = 12;
+
 function convertProperNoun({
   forms,
   category = 'nom propre',
@@ -65,8 +67,9 @@ function createWordEntries(
     (entry) => entry.partOfSpeech === 'verb' && entry.kind === 'word' && !entry.verbProfile,
   );
   if (unconjugated.length > 0) {
+    const samples = unconjugated.slice(0, LOGGED_VERB_COUNT).map(({ lemma }) => lemma);
     inputs.log(
-      `${unconjugated.length} verbs have no conjugation model: ${unconjugated.map(({ lemma }) => lemma).join(', ')}`,
+      `${unconjugated.length} verbs have no conjugation model, such as ${samples.join(', ')}`,
     );
   }
   return entries;

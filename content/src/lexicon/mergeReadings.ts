@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import { appendToGroup } from '../collections';
-import { formatCategory } from './categories';
+import { formatCategory, PRONOMINAL_VERB_CATEGORY } from './categories';
 import { formatIdentity, getEntryId } from './stableIds';
 import type {
   EditedEntry,
@@ -91,7 +91,7 @@ function addReading(entry: DraftEntry, reading: Reading): void {
   }
   // The pronunciation of "se souvenir" includes its pronoun.
   entry.ipa ??=
-    section.category === 'verbe pronominal'
+    section.category === PRONOMINAL_VERB_CATEGORY
       ? (reading.ipa?.replace(/^s(?:ə |‿)/, '') ?? null)
       : reading.ipa;
   entry.frequencyBand ??= reading.frequencyBand;
@@ -114,6 +114,15 @@ function findRepeatedSection(homographs: DraftEntry[], reading: Reading): Sectio
       section.senses.some(({ definition }) => definition === senses[0]?.definition),
     ) ?? sections.find(({ section }) => section.category.startsWith(category));
   return match?.section;
+}
+
+/** "avocat" is written once for both genders and once as a masculine, which share an identity. */
+function combineEditedEntries(first: EditedEntry, second: EditedEntry): EditedEntry {
+  return {
+    ...first,
+    senses: [...first.senses, ...second.senses],
+    analogies: [...first.analogies, ...second.analogies],
+  };
 }
 
 /** Returns one entry for each lemma, part of speech and gender. */
@@ -142,13 +151,14 @@ export function mergeReadings(
 
   for (const edited of editedEntries) {
     const entry = obtainEntry(edited);
-    if (entry.edited) {
+    if (entry.edited?.category === edited.category) {
       reportDefect(
         `${edited.fileName}: "${edited.lemma}" is already defined in ${entry.edited.fileName}`,
       );
       continue;
     }
-    Object.assign(entry, { edited, category: edited.category });
+    entry.edited = entry.edited ? combineEditedEntries(entry.edited, edited) : edited;
+    entry.category = entry.edited.category;
     edited.forms.forEach((form) => entry.spellings.add(form));
   }
 

@@ -36,6 +36,9 @@ const SPACING_REPLACEMENTS: Replacement[] = [
 ];
 /** What remains of a list of labels, once the source has extracted the labels. */
 const LEADING_RESIDUE_PATTERN = /^(?:[\s:,;.…*—–]|(?:ou|et) (?=\p{Lu}))+/u;
+/** Notes that Wiktionnaire repeats on every language, demonym or species. */
+const BOILERPLATE_NOTE_PATTERN =
+  /Wiktionnaire|Un gentilé désigne|^Un nom vernaculaire|Peu de noms masculins|^En biologie, le genre|caractère générique au mot/;
 const SENTENCE_END_PATTERN = /[.!?…][\s»)]*$/;
 const COMPLETE_SENTENCES_PATTERN = /^.*(?:\p{L}{4}|[»)])[.!?](?= \p{Lu})/su;
 
@@ -80,7 +83,9 @@ export function cleanNote(rawText: string): string | null {
       : dropTruncatedSentence(rawText),
   );
   // A colon announces a list that the source lacks; an asterisk is a list marker.
-  return text === null || /:$|\*|^Voir /.test(text) ? null : text;
+  if (text === null || /:$|\*|^Voir /.test(text) || BOILERPLATE_NOTE_PATTERN.test(text))
+    return null;
+  return text.replace(/^\(\d\) /, '');
 }
 
 /** Cleaning moves offsets, so the highlight is found again by its rank among equal substrings. */
@@ -90,12 +95,15 @@ function relocateHighlight(
   text: string,
 ): TextRange | null {
   const word = rawText.slice(start, end).replaceAll("'", '’');
-  if (!word) return null;
+  // The source sometimes marks only the pronoun of a pronominal verb.
+  if (!word || /^[mts]’$/i.test(word)) return null;
   const precedingCount = rawText.slice(0, start).replaceAll("'", '’').split(word).length - 1;
   const parts = text.split(word);
   if (parts.length < precedingCount + 2) return null;
   const offset = parts.slice(0, precedingCount + 1).join(word).length;
-  return [offset, offset + word.length];
+  // It also marks "avocat" in "avocats".
+  const ending = word.endsWith('’') ? '' : /^\p{L}*/u.exec(text.slice(offset + word.length))?.[0];
+  return [offset, offset + word.length + (ending?.length ?? 0)];
 }
 
 export function cleanExample(
@@ -109,7 +117,7 @@ export function cleanExample(
     {
       text,
       highlight: highlight ? relocateHighlight(rawText, highlight, text) : null,
-      reference: reference ?? null,
+      reference: reference && !RESIDUE_PATTERN.test(reference) ? reference : null,
     },
   ];
 }

@@ -20,11 +20,25 @@ const MARKER_PATTERN = new RegExp(
   'i',
 );
 const NUMBERING_PATTERN = /^(?:\((?:[Ss]ens )?\d\)[\s:]*)+/;
-const UNUSABLE_PATTERN = /^(?:→|Voir |Et |Étymologie manquante)|:$/;
+const UNUSABLE_PATTERN = /^(?:→|Voir |Et |Étymologie manquante|Composé de se et d[e’] ?\S+$)|:$/;
 
 interface Paragraph {
   text: string;
   markers: { partOfSpeech: PartOfSpeech | undefined; ordinal: number | null }[];
+}
+
+/** Wiktionnaire's templates omit elisions, and their extraction loses spaces and apostrophes. */
+function repairTemplateText(text: string): string {
+  return text
+    .replace(/(Locution|Mot)(?=composé|dérivé)/, '$1 ')
+    .replace(
+      /((?:[Cc]omposée?|[Dd]érivée?|[Dd]éverbal|[Dd]énominal) )d(?=[aeiouhyàâéèêîôœ])(?!(?:es?|u|ans|epuis|irecte?(?:ment)?|iminutif|ialectale?)(?!\p{L}))/gu,
+      '$1d’',
+    )
+    .replace(
+      /((?:[Cc]omposée?|[Dd]érivée?|[Dd]éverbal|[Dd]énominal|et|,) d|^D)e (?=[aeiouâéèêîôœ]\p{L})(?!onz|ou[ai])/gu,
+      '$1’',
+    );
 }
 
 function parseParagraph(rawText: string): Paragraph {
@@ -58,7 +72,7 @@ export function selectEtymologies(
     (paragraph) => paragraph.markers.length === 0 || marked.includes(paragraph),
   );
   return (selected.length === 0 && isAssigned ? paragraphs : selected).flatMap(({ text }) => {
-    const cleaned = cleanParagraph(text);
+    const cleaned = cleanParagraph(repairTemplateText(text));
     return cleaned === null || UNUSABLE_PATTERN.test(cleaned) ? [] : [cleaned];
   });
 }

@@ -12,6 +12,11 @@ const TRANSLATIONS = new Map(
     'Ancient-Roman': 'Antiquité romaine',
     Anglicism: 'anglicisme',
     archaic: 'archaïque',
+    Biblical: 'Bible',
+    Hinduism: 'hindouisme',
+    Judaism: 'judaïsme',
+    Marxism: 'marxisme',
+    Nazism: 'nazisme',
     broadly: 'par extension',
     childish: 'langage enfantin',
     collective: 'collectif',
@@ -75,7 +80,7 @@ const LABEL_PATTERN = /^\p{L}[\p{L} ’-]*(?: 1990)?$/u;
 
 /** Names whose first word is also a common word. */
 const PROPER_NAME_PATTERN =
-  /^(?:Suisse|Canada|Lorraine|Antiquité|Internet|La |Le |Côte|Moyen|Union |Champagne|Bourgogne|Savoie|Nord|Sud|Est|Ouest|Centre|Midi|Lyonnais|Pays |Nouve|Île-|Ancien Régime|Chine|Inde$|Guinée|Paris$|Franche|Haute?-|Basses?-|Saint|Grand-|Terre-|Japon|Bordeaux|Beaujolais|Limousin|Landes|Mali|Maroc|Bénin|Bible|Brie|Gaule|Perche|Valais|Liège|Dauphiné|Berry|Roussillon|Corse|Égypte|Amérique|Afrique|Québec|France|Seconde Guerre|Première Guerre|Révolution)/;
+  /^(?:Suisse|Canada|Lorraine|Antiquité|Internet|La |Le |Côte|Moyen|Union |Champagne|Bourgogne|Savoie|Nord|Sud|Est\b|Belgique|Bretagne|Sénégal|Val(?:lée)? |Alsace|Nantes|Loire|Île |Méditerranée|Manche|Rouen|Orléanais|Nivernais|Niger|Brésil|Bresse|Asie|Outaouais|Nice|Laos|Aube$|Suède|République|Monaco|Grand Est|Coran|Bassin|Atlantique|Ouest|Centre|Midi|Lyonnais|Pays |Nouve|Île-|Ancien Régime|Chine|Inde$|Guinée|Paris$|Franche|Haute?-|Basses?-|Saint|Grand-|Terre-|Japon|Bordeaux|Beaujolais|Limousin|Landes|Mali|Maroc|Bénin|Bible|Brie|Gaule|Perche|Valais|Liège|Dauphiné|Berry|Roussillon|Corse|Égypte|Amérique|Afrique|Québec|France|Seconde Guerre|Première Guerre|Révolution)/;
 
 /** Translates the tags of a source in which every lower-case tag is English. */
 export function translateTags(tags: string[] = []): string[] {
@@ -89,7 +94,8 @@ export function createLabelCleaner(commonWords: Set<string>): (labels: string[])
       commonWords.has(word) ||
       commonWords.has(word.replace(/e?[sx]?$/, '')) ||
       commonWords.has(word.slice(0, -1)) ||
-      /(?:logie|graphie|isme|erie|ture)$/.test(word)
+      commonWords.has(word.replace(/aux$/, 'ail')) ||
+      /(?:logie|graphie|nomie|tique|isme|erie|ture)$|^(?:aujourd|tous)$/.test(word)
     );
   }
 

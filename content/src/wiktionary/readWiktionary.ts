@@ -1,3 +1,4 @@
+import { formatCategory } from '../lexicon/categories';
 import { hasOffensiveLabel } from '../lexicon/labels';
 import type { Reading } from '../lexicon/types';
 import type { SourceDirectories } from '../sources/types';
@@ -18,13 +19,18 @@ export function readWiktionary(sources: SourceDirectories): Reading[] {
   ].filter(({ section }) => section.senses.length > 0);
 
   const cleanLabels = createLabelCleaner(new Set(readings.map(({ lemma }) => lemma)));
-  for (const { section, links } of readings) {
+  for (const reading of readings) {
+    const { section, links } = reading;
     for (const sense of section.senses) {
       sense.labels = cleanLabels(sense.labels);
       if (!hasOffensiveLabel(sense.labels) && OFFENSIVE_DEFINITION_PATTERN.test(sense.definition)) {
         sense.labels = [...sense.labels, 'injurieux'];
       }
       sense.isOffensive = hasOffensiveLabel(sense.labels);
+    }
+    if (reading.partOfSpeech === 'phrase' && section.senses[0]?.labels.includes('proverbial')) {
+      reading.partOfSpeech = 'proverb';
+      section.category = formatCategory(reading);
     }
     for (const link of [section.synonyms, section.antonyms, ...Object.values(links ?? {})].flat()) {
       link.labels = cleanLabels(link.labels);

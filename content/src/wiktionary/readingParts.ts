@@ -34,6 +34,9 @@ const HEADING_PATTERNS: [RegExp, PartOfSpeech | null][] = [
   [/^particule/, 'other'],
 ];
 const LEMMA_PATTERN = /^(?=.*\p{Script=Latin})[\p{Script=Latin}\d ’,.!?…&-]+$/u;
+/** Labels that the source left in the definition: "(Antiquité) Dans l’ancienne Rome…". */
+const LEADING_LABELS_PATTERN =
+  /^(?:\((?:[\p{L} ’'-]{3,30}|Utilisé uniquement dans s[^()]*)\)\s*)+(?=\p{Lu})/u;
 const SENSE_NUMBERS_PATTERN = /^\(?(?:sens )?\d[\d, et]*\)?$|\(\d[\d, ]*\)$/i;
 
 export type Headword = Pick<Reading, 'lemma' | 'partOfSpeech' | 'gender' | 'kind'> & {
@@ -62,8 +65,9 @@ export function parseHeadword(
     };
 
   const gender = partOfSpeech === 'noun' ? sourceGender : null;
-  const kind =
-    partOfSpeech === 'properNoun' ? 'word' : getWordKind(lemma, heading.startsWith('locution'));
+  const isLocution =
+    heading.startsWith('locution') || (partOfSpeech === 'verb' && lemma.startsWith('l’'));
+  const kind = partOfSpeech === 'properNoun' ? 'word' : getWordKind(lemma, isLocution);
   const headword = { lemma, partOfSpeech, gender, kind };
   const category = isFunctionWord(headword) && kind === 'word' ? heading : formatCategory(headword);
   return {
@@ -79,8 +83,17 @@ export function parseSense(
   depth: number,
   examples: LexiconExample[],
 ): LexiconSense | null {
-  const definition = cleanDefinition(rawDefinition);
-  return definition === null ? null : { definition, labels, depth, isOffensive: false, examples };
+  const prefix = LEADING_LABELS_PATTERN.exec(rawDefinition)?.[0] ?? '';
+  const definition = cleanDefinition(rawDefinition.slice(prefix.length));
+  if (definition === null) return null;
+  const leadingLabels = prefix.match(/(?<=\()[^)]+/g) ?? [];
+  const allLabels = [
+    ...labels,
+    ...leadingLabels.map((label) =>
+      label.startsWith('Utilisé uniquement dans s') ? 'pronominal' : label,
+    ),
+  ];
+  return { definition, labels: allLabels, depth, isOffensive: false, examples };
 }
 
 /** `senses` is in the source's order, with null for a dropped sense, so that numbers still match. */
