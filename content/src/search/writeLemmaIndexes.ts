@@ -8,9 +8,9 @@ export function writeLemmaIndexes(database: Database): void {
   database.exec(`
     INSERT INTO compound_forms
       SELECT DISTINCT compact_text(normalized), normalized FROM forms
-      WHERE normalized GLOB '*?[ ’.-]?*';
+      WHERE normalized GLOB '*[ ’.!-]*';
     INSERT INTO wildcard_lemmas SELECT key, get_letter_mask(normalized), normalized FROM entries;
     INSERT INTO expression_index (rowid, words)
-      SELECT key, join_words(normalized) FROM entries WHERE normalized GLOB '* *' ORDER BY key;
+      SELECT key, join_words(normalized) FROM entries WHERE normalized GLOB '*?[ -]?*' ORDER BY key;
   `);
 }

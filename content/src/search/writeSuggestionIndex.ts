@@ -1,8 +1,8 @@
 import type { Database } from 'better-sqlite3';
 import { getDeletionKeys, getLetterMask, getPhoneticIndexKey } from '@lutrin/lexicon';
 
-/** The inflections of rarer words are reached through their lemma only. */
-const MIN_INFLECTION_FREQUENCY = 1;
+/** Zipf scale. A rarer inflection is suggested only through the other forms of its entry. */
+const MIN_INFLECTION_FREQUENCY = 0.25;
 
 interface Word {
   normalized: string;

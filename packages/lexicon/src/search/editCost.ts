@@ -1,24 +1,122 @@
-/** Returns the Damerau–Levenshtein distance between `typed` and `word`. */
+/** The cost of each error, as the orders of magnitude by which it makes a correction less likely. */
+export const ERROR_COSTS = {
+  omission: 2.2,
+  omittedDouble: 1.2,
+  insertion: 3.6,
+  insertedDouble: 2,
+  insertedNeighborKey: 3,
+  insertedSilentEnding: 2.2,
+  substitution: 4.2,
+  neighborKey: 3.2,
+  otherVowel: 3.2,
+  similarSound: 2.5,
+  transposition: 2.2,
+  wrongInitial: 0.8,
+};
+
+const AZERTY_ROWS = ['azertyuiop', 'qsdfghjklm', 'wxcvbn'];
+const SIMILAR_SOUNDS = ['ae', 'iy', 'ie', 'csz', 'ckq', 'sx', 'st', 'gj', 'mn', 'dt', 'fv', 'vw'];
+const VOWELS = 'aeiouy';
+const SILENT_ENDINGS = 'estx';
+
+/** Returns each ordered pair of letters that share a group, as a string of two letters. */
+function listPairs(groups: string[]): Set<string> {
+  return new Set(
+    groups.flatMap((group) =>
+      [...group].flatMap((first) => [...group].map((second) => first + second)),
+    ),
+  );
+}
+
+const NEIGHBOR_KEY_PAIRS = listPairs(
+  AZERTY_ROWS.flatMap((keys, row) =>
+    [...keys].flatMap((key, column) => [
+      key + keys.charAt(column + 1),
+      key + (AZERTY_ROWS[row + 1]?.charAt(column) ?? ''),
+    ]),
+  ),
+);
+const SIMILAR_SOUND_PAIRS = listPairs(SIMILAR_SOUNDS);
+const VOWEL_PAIRS = listPairs([VOWELS]);
+
+function getSubstitutionCost(typedLetter: string, letter: string): number {
+  if (typedLetter === letter) return 0;
+  const pair = typedLetter + letter;
+  if (SIMILAR_SOUND_PAIRS.has(pair)) return ERROR_COSTS.similarSound;
+  if (NEIGHBOR_KEY_PAIRS.has(pair)) return ERROR_COSTS.neighborKey;
+  return VOWEL_PAIRS.has(pair) ? ERROR_COSTS.otherVowel : ERROR_COSTS.substitution;
+}
+
+function isDoubled(text: string, index: number): boolean {
+  return text[index] === text[index - 1] || text[index] === text[index + 1];
+}
+
+function getOmissionCost(word: string, index: number): number {
+  return isDoubled(word, index) ? ERROR_COSTS.omittedDouble : ERROR_COSTS.omission;
+}
+
+function getInsertionCost(typed: string, index: number): number {
+  const letter = typed.charAt(index);
+  if (isDoubled(typed, index)) return ERROR_COSTS.insertedDouble;
+  if (index === typed.length - 1 && SILENT_ENDINGS.includes(letter)) {
+    return ERROR_COSTS.insertedSilentEnding;
+  }
+  const touchesNeighbor =
+    NEIGHBOR_KEY_PAIRS.has(letter + typed.charAt(index - 1)) ||
+    NEIGHBOR_KEY_PAIRS.has(letter + typed.charAt(index + 1));
+  return touchesNeighbor ? ERROR_COSTS.insertedNeighborKey : ERROR_COSTS.insertion;
+}
+
+/** Returns the lengths of the common prefix and of the common suffix, which do not overlap. */
+function measureCommonEnds(typed: string, word: string): [prefix: number, suffix: number] {
+  const limit = Math.min(typed.length, word.length);
+  let prefix = 0;
+  while (prefix < limit && typed[prefix] === word[prefix]) prefix++;
+  let suffix = 0;
+  while (
+    prefix + suffix < limit &&
+    typed[typed.length - 1 - suffix] === word[word.length - 1 - suffix]
+  ) {
+    suffix++;
+  }
+  return [prefix, suffix];
+}
+
+/**
+ * Returns the Damerau–Levenshtein distance from `word` to `typed`, both normalized, with each edit
+ * weighted by `ERROR_COSTS`. Only the part in which they differ is aligned.
+ */
 export function getEditCost(typed: string, word: string): number {
-  const width = word.length + 1;
-  const costs: number[] = [];
-  const getCost = (row: number, column: number): number => costs[row * width + column] ?? 0;
-  for (let row = 0; row <= typed.length; row++) {
-    for (let column = 0; column <= word.length; column++) {
-      if (row === 0 || column === 0) {
-        costs.push(row + column);
-        continue;
-      }
-      const isSwapped = typed[row - 1] === word[column - 2] && typed[row - 2] === word[column - 1];
-      costs.push(
+  const [start, suffixLength] = measureCommonEnds(typed, word);
+  const omissionCosts: number[] = [];
+  let row = [0];
+  for (let index = start; index < word.length - suffixLength; index++) {
+    omissionCosts.push(getOmissionCost(word, index));
+    row.push(row[index - start]! + omissionCosts[index - start]!);
+  }
+  let previousRow = row;
+  for (let typedIndex = start; typedIndex < typed.length - suffixLength; typedIndex++) {
+    const typedLetter = typed.charAt(typedIndex);
+    const insertionCost = getInsertionCost(typed, typedIndex);
+    const nextRow = [row[0]! + insertionCost];
+    for (let column = 0; column < omissionCosts.length; column++) {
+      const letter = word.charAt(start + column);
+      const isTransposed =
+        column > 0 &&
+        typedIndex > start &&
+        typedLetter === word[start + column - 1] &&
+        letter === typed[typedIndex - 1];
+      nextRow.push(
         Math.min(
-          getCost(row - 1, column) + 1,
-          getCost(row, column - 1) + 1,
-          getCost(row - 1, column - 1) + Number(typed[row - 1] !== word[column - 1]),
-          isSwapped ? getCost(row - 2, column - 2) + 1 : Infinity,
+          row[column]! + getSubstitutionCost(typedLetter, letter),
+          row[column + 1]! + insertionCost,
+          nextRow[column]! + omissionCosts[column]!,
+          isTransposed ? previousRow[column - 1]! + ERROR_COSTS.transposition : Infinity,
         ),
       );
     }
+    previousRow = row;
+    row = nextRow;
   }
-  return getCost(typed.length, word.length);
+  return row[omissionCosts.length]! + (typed[0] === word[0] ? 0 : ERROR_COSTS.wrongInitial);
 }

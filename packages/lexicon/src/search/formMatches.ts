@@ -6,6 +6,7 @@ import { getEntryRowFields } from '../entries';
 export interface FormMatch<Row extends EntryRow = EntryRow> {
   entry: Row;
   partOfSpeech: PartOfSpeech;
+  isOffensive: 0 | 1;
   form: string;
   normalized: string;
   frequency: number;
@@ -16,6 +17,7 @@ export function getFormMatchFields(entryFields = getEntryRowFields('e')): Record
   return {
     entry: buildJsonObject(entryFields),
     partOfSpeech: 'e.part_of_speech',
+    isOffensive: 'e.is_offensive',
     form: 'f.form',
     normalized: 'f.normalized',
     frequency: 'f.frequency',
@@ -38,18 +40,4 @@ export async function findFormMatches<Row extends EntryRow = EntryRow>(
 
 export function toEntryRow<Row extends EntryRow>({ entry, form }: FormMatch<Row>): Row {
   return { ...entry, matchedForm: form === entry.lemma ? null : form };
-}
-
-/** Keeps the first row of each entry. */
-export function deduplicateEntries<Row extends EntryRow>(rows: Row[]): Row[] {
-  const seenIds = new Set<number>();
-  return rows.filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
-}
-
-/** Returns `items` by decreasing score. Items of equal score keep their order. */
-export function sortByScore<Item>(items: Item[], getScore: (item: Item) => number): Item[] {
-  return items
-    .map((item, index) => ({ item, index, score: getScore(item) }))
-    .sort((first, second) => second.score - first.score || first.index - second.index)
-    .map(({ item }) => item);
 }

@@ -1,11 +1,12 @@
 import type { Entry, SqlDatabase } from '../content';
 import { getEntryFields } from '../entries';
 import { cleanText, normalizeText } from '../text';
-import { deduplicateEntries, findFormMatches, sortByScore, toEntryRow } from './formMatches';
+import { findFormMatches, toEntryRow } from './formMatches';
 import type { FormMatch } from './formMatches';
 import { hasAlphanumeric, MAX_QUERY_LENGTH, trimPunctuation } from './queryText';
 import type { StrippedQuery } from './queryText';
 import { foldCase, getFormScore } from './rankForms';
+import { deduplicateEntries, sortByScore } from './ranking';
 import { suggestEntries } from './suggestEntries';
 import type { TokenLookup } from './types';
 
@@ -63,5 +64,8 @@ export async function lookupToken(database: SqlDatabase, token: string): Promise
     }
   }
   const word = text.replace(ELISION_PATTERN, '').replace(CLITIC_PATTERN, '');
-  return { results: [], suggestions: await suggestEntries(database, word) };
+  return {
+    results: [],
+    suggestions: await suggestEntries(database, { text: word, prefersVerb: false }),
+  };
 }

@@ -1,6 +1,6 @@
 export const MAX_QUERY_LENGTH = 200;
 
-const SURROUNDING_PUNCTUATION_PATTERN = /^[\s«»“”"’()[\]…,;:.!?]+|[\s«»“”"()[\]…,;:.!?]+$/g;
+const SURROUNDING_PUNCTUATION_PATTERN = /^[\s«»“”"’()…,;:.!?]+|[\s«»“”"()…,;:.!?]+$/g;
 const ARTICLE_PATTERN = /^(?:(?:le|la|les|un|une|des|du|de) |[ld]’ ?)+(?=\S)/i;
 const PRONOUN_PATTERN =
   /^(?:(?:que|je|tu|ils?|elles?|on|nous|vous|ne|me|te|se|en|y) |(?:qu|[jnmtsc])’ ?)+(?=\S)/i;

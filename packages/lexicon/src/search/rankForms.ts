@@ -1,11 +1,14 @@
 import type { EntryRow } from '../content';
 import { normalizeText } from '../text';
-import { sortByScore, toEntryRow } from './formMatches';
+import { toEntryRow } from './formMatches';
 import type { FormMatch } from './formMatches';
 import type { StrippedQuery } from './queryText';
+import { deduplicateEntries, sortByScore } from './ranking';
 
 /** Larger than any Zipf frequency, so that frequency only orders a tier. */
 const TIER_SCORE = 10;
+/** Larger than the score of the highest tier. */
+const PREFERRED_VERB_SCORE = 8 * TIER_SCORE;
 const CASE_MISMATCH_PENALTY = 2;
 const PROPER_NOUN_PENALTY = 0.5;
 /** An unaccented query counts as a deliberate spelling only for a word at least this frequent. */
@@ -22,7 +25,7 @@ export function getFormScore(match: FormMatch, query: StrippedQuery): number {
   const lacksCapital = form !== form.toLowerCase() && query.text === query.text.toLowerCase();
   return (
     frequency +
-    (query.prefersVerb && partOfSpeech === 'verb' ? 2 * TIER_SCORE : 0) -
+    (query.prefersVerb && partOfSpeech === 'verb' ? PREFERRED_VERB_SCORE : 0) -
     (lacksCapital ? CASE_MISMATCH_PENALTY : 0) -
     (partOfSpeech === 'properNoun' ? PROPER_NOUN_PENALTY : 0)
   );
@@ -31,11 +34,19 @@ export function getFormScore(match: FormMatch, query: StrippedQuery): number {
 /** Orders exact matches: the spelling typed, then lemmas before inflections, then by frequency. */
 export function rankExactMatches(matches: FormMatch[], query: StrippedQuery): EntryRow[] {
   const typed = foldCase(query.text);
-  const hasAccents = typed !== normalizeText(typed);
-  return sortByScore(matches, (match) => {
-    const isTypedSpelling =
-      foldCase(match.form) === typed && (hasAccents || match.frequency >= MIN_UNACCENTED_FREQUENCY);
-    const tier = 2 * Number(isTypedSpelling) + Number(match.form === match.entry.lemma);
+  const normalized = normalizeText(typed);
+  const isTyped = ({ form }: FormMatch): boolean => foldCase(form) === typed;
+  const typedEntryIds = new Set(matches.filter(isTyped).map(({ entry }) => entry.id));
+  const closestForms = matches.filter(
+    (match) => isTyped(match) || !typedEntryIds.has(match.entry.id),
+  );
+  const ranked = sortByScore(closestForms, (match) => {
+    const isDeliberate = typed !== normalized || match.frequency >= MIN_UNACCENTED_FREQUENCY;
+    const tier =
+      4 * Number(isTyped(match) && isDeliberate) +
+      2 * Number(match.normalized === normalized) +
+      Number(match.form === match.entry.lemma);
     return tier * TIER_SCORE + getFormScore(match, query);
-  }).map(toEntryRow);
+  });
+  return deduplicateEntries(ranked.map(toEntryRow));
 }

@@ -1,26 +1,43 @@
 import { queryJson, selectJsonArray } from '../content';
 import type { EntryRow, SqlDatabase } from '../content';
 import { getEntryRowFields } from '../entries';
-import { deduplicateEntries } from './formMatches';
 import { getMeaningTerms } from './meaningTerms';
 import { hasWildcard, MAX_QUERY_LENGTH } from './queryText';
+import { deduplicateBy } from './ranking';
 
 const MAX_MEANING_RESULT_COUNT = 10;
 const MIN_TERM_COUNT = 2;
+const MAX_TERM_COUNT = 8;
+/** More than the results, since several senses may belong to one lemma. */
+const MAX_SENSE_COUNT = 20;
 
 const MEANING_SQL = `SELECT ${selectJsonArray(
   { ...getEntryRowFields('e'), definition: 's.definition' },
   `meaning_senses m JOIN senses s ON s.key = m.sense_key JOIN entries e ON e.key = s.entry_key
     WHERE m.key IN (SELECT rowid FROM meaning_index WHERE meaning_index MATCH ?
-      ORDER BY rowid LIMIT ${2 * MAX_MEANING_RESULT_COUNT})`,
+      ORDER BY rowid LIMIT ${MAX_SENSE_COUNT})`,
   'm.key',
 )} AS json`;
+
+/** Matches the definitions that lack at most one of `terms`. */
+function buildRelaxedQuery(terms: string[]): string {
+  return terms
+    .map((omittedTerm) => `(${terms.filter((term) => term !== omittedTerm).join(' AND ')})`)
+    .join(' OR ');
+}
+
+async function findSenses(database: SqlDatabase, fullTextQuery: string): Promise<EntryRow[]> {
+  return (await queryJson<EntryRow[]>(database, MEANING_SQL, [fullTextQuery])) ?? [];
+}
 
 /** Returns the entries that `query` describes, each with the definition that matched. */
 export async function searchByMeaning(database: SqlDatabase, query: string): Promise<EntryRow[]> {
   if (query.length > MAX_QUERY_LENGTH || hasWildcard(query) || !/\S\s+\S/.test(query)) return [];
-  const terms = getMeaningTerms(query);
+  const terms = getMeaningTerms(query).slice(0, MAX_TERM_COUNT);
   if (terms.length < MIN_TERM_COUNT) return [];
-  const rows = await queryJson<EntryRow[]>(database, MEANING_SQL, [terms.join(' AND ')]);
-  return deduplicateEntries(rows ?? []).slice(0, MAX_MEANING_RESULT_COUNT);
+  const rows = await findSenses(database, terms.join(' AND '));
+  if (rows.length < MAX_MEANING_RESULT_COUNT && terms.length > MIN_TERM_COUNT) {
+    rows.push(...(await findSenses(database, buildRelaxedQuery(terms))));
+  }
+  return deduplicateBy(rows, ({ lemma }) => lemma).slice(0, MAX_MEANING_RESULT_COUNT);
 }

@@ -1,31 +1,94 @@
 import type { EntryRow, SqlDatabase } from '../content';
 import { normalizeText } from '../text';
-import { getEditCost } from './editCost';
-import { deduplicateEntries, findFormMatches, sortByScore, toEntryRow } from './formMatches';
-import { getDeletionKeys, getPhoneticIndexKey } from './indexKeys';
+import { ERROR_COSTS, getEditCost } from './editCost';
+import { findFormMatches, toEntryRow } from './formMatches';
+import type { FormMatch } from './formMatches';
+import type { StrippedQuery } from './queryText';
+import { deduplicateBy, sortByScore } from './ranking';
+import { findSuggestionCandidates } from './suggestionCandidates';
+import type { SuggestionCandidate } from './suggestionCandidates';
 
 const MAX_SUGGESTION_COUNT = 8;
-const MAX_EDIT_DISTANCE = 2;
-const EDIT_PENALTY = 3;
+/** More than the suggestions, since several forms may lead to one lemma. */
+const SHORTLIST_LENGTH = 16;
+/** The cost of the two least likely edits. */
+const MAX_COST = 2 * ERROR_COSTS.substitution + ERROR_COSTS.wrongInitial;
+const ACCENTED_LETTER_PATTERN = /[àâäçéèêëîïôöùûüÿ]/g;
 
-const WORDS_SQL = `SELECT w.normalized FROM suggestion_index i
-  JOIN suggestion_words w ON w.key = i.rowid WHERE suggestion_index MATCH ?`;
+export const SUGGESTION_WEIGHTS = {
+  frequency: 0.7,
+  homophoneBase: 1.2,
+  homophoneEditShare: 0.3,
+  extraAccent: 0.8,
+  missingAccent: 0.3,
+  missingCapital: 0.8,
+  verbAfterPronoun: 2,
+};
 
-/** Returns the entries that `text` probably misspells, best first. */
-export async function suggestEntries(database: SqlDatabase, text: string): Promise<EntryRow[]> {
-  const typed = normalizeText(text);
-  const findWords = async (keys: string[]): Promise<string[]> =>
-    (await database.getAll<{ normalized: string }>(WORDS_SQL, [keys.join(' OR ')])).map(
-      (row) => row.normalized,
-    );
-  const neighbors = await findWords(getDeletionKeys(typed));
-  const matches = await findFormMatches(database, [
-    ...neighbors.filter((word) => getEditCost(typed, word) <= MAX_EDIT_DISTANCE),
-    ...(await findWords([getPhoneticIndexKey(text)])),
-  ]);
-  const ranked = sortByScore(
-    matches,
-    (match) => match.frequency - EDIT_PENALTY * getEditCost(typed, match.normalized),
+/** A spelling by ear is one error, however many letters it changes. */
+function getCandidateCost(typed: string, candidate: SuggestionCandidate): number {
+  const editCost = getEditCost(typed, candidate.normalized);
+  const { homophoneBase, homophoneEditShare } = SUGGESTION_WEIGHTS;
+  return candidate.isHomophone
+    ? Math.min(editCost, homophoneBase + homophoneEditShare * editCost)
+    : editCost;
+}
+
+function countAccentsMissingFrom(text: string, reference: string): number {
+  return (reference.match(ACCENTED_LETTER_PATTERN) ?? []).filter((letter) => !text.includes(letter))
+    .length;
+}
+
+/** Returns the cost of what normalization hides: accents, capitals and the category. */
+function getFormCost({ form, partOfSpeech }: FormMatch, query: StrippedQuery): number {
+  const typed = query.text.toLowerCase();
+  const lowerCaseForm = form.toLowerCase();
+  return (
+    SUGGESTION_WEIGHTS.extraAccent * countAccentsMissingFrom(lowerCaseForm, typed) +
+    SUGGESTION_WEIGHTS.missingAccent * countAccentsMissingFrom(typed, lowerCaseForm) +
+    SUGGESTION_WEIGHTS.missingCapital * Number(form !== lowerCaseForm && query.text === typed) +
+    SUGGESTION_WEIGHTS.verbAfterPronoun * Number(query.prefersVerb && partOfSpeech !== 'verb')
   );
-  return deduplicateEntries(ranked.map(toEntryRow)).slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Returns the cost of the best candidates, by normalized form. */
+function shortlistCandidates(
+  typed: string,
+  candidates: SuggestionCandidate[],
+): Map<string, number> {
+  const plausible = candidates
+    .map((candidate) => ({ candidate, cost: getCandidateCost(typed, candidate) }))
+    .filter(({ cost }) => cost <= MAX_COST);
+  const ranked = sortByScore(
+    plausible,
+    ({ candidate, cost }) => SUGGESTION_WEIGHTS.frequency * candidate.frequency - cost,
+  );
+  return new Map(
+    deduplicateBy(ranked, ({ candidate }) => candidate.normalized)
+      .slice(0, SHORTLIST_LENGTH)
+      .map(({ candidate, cost }) => [candidate.normalized, cost]),
+  );
+}
+
+/** Returns the lemmas that `query` probably misspells, best first, other than `excludedRows`. */
+export async function suggestEntries(
+  database: SqlDatabase,
+  query: StrippedQuery,
+  excludedRows: EntryRow[] = [],
+): Promise<EntryRow[]> {
+  const candidates = await findSuggestionCandidates(database, query.text);
+  const costs = shortlistCandidates(normalizeText(query.text), candidates);
+  if (costs.size === 0) return [];
+  const excludedLemmas = new Set(excludedRows.map(({ lemma }) => lemma));
+  const matches = await findFormMatches(database, [...costs.keys()]);
+  const ranked = sortByScore(
+    matches.filter(({ entry, isOffensive }) => !isOffensive && !excludedLemmas.has(entry.lemma)),
+    (match) =>
+      SUGGESTION_WEIGHTS.frequency * match.frequency -
+      (costs.get(match.normalized) ?? 0) -
+      getFormCost(match, query),
+  );
+  return deduplicateBy(ranked, ({ entry }) => entry.lemma)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(toEntryRow);
 }
