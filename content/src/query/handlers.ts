@@ -1,5 +1,6 @@
 import type { Handler } from './defineHandler';
 import { handleConjugateVerb, handleGetEntry, handleGetStats } from './entryHandlers';
+import { handleListGuideArticles, handleSearchGuides } from './guideHandlers';
 import { handleLookupToken, handleSearch } from './searchHandlers';
 
 /** The operations of `content:query`, by name. */
@@ -8,5 +9,7 @@ export const HANDLERS: Record<string, Handler> = {
   lookupToken: handleLookupToken,
   getEntry: handleGetEntry,
   conjugateVerb: handleConjugateVerb,
+  listGuideArticles: handleListGuideArticles,
+  searchGuides: handleSearchGuides,
   getStats: handleGetStats,
 };

@@ -1,5 +1,6 @@
 export * from './conjugation';
 export * from './content';
 export * from './entries';
+export * from './guides';
 export * from './search';
 export * from './text';

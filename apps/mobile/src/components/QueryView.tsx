@@ -1,8 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowsSkeleton } from './Skeleton';
-import { ReadErrorView, StateView } from './StateView';
+import { NotFoundView, ReadErrorView } from './StateView';
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data | null>;
@@ -16,10 +15,8 @@ export function QueryView<Data>({
   skeleton = <RowsSkeleton />,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  const { t } = useTranslation();
   if (query.isError) return <ReadErrorView onRetry={() => void query.refetch()} />;
   if (query.data === undefined) return skeleton;
-  if (query.data === null)
-    return <StateView icon="search" title={t('notFound.title')} body={t('notFound.body')} />;
+  if (query.data === null) return <NotFoundView />;
   return children(query.data);
 }

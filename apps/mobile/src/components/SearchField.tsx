@@ -5,10 +5,9 @@ import { borderWidths, createStyles, radii, sizes, spacing, useTheme } from '../
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-interface SearchFieldProps {
+export interface SearchFieldProps {
   value: string;
   onChangeText(text: string): void;
-  onSubmit?(): void;
   accessibilityLabel: string;
   placeholder: string;
 }
@@ -16,7 +15,6 @@ interface SearchFieldProps {
 export function SearchField({
   value,
   onChangeText,
-  onSubmit,
   ...inputProps
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
@@ -39,7 +37,6 @@ export function SearchField({
         role="searchbox"
         value={value}
         onChangeText={onChangeText}
-        onSubmitEditing={onSubmit}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoCapitalize="none"

@@ -56,6 +56,11 @@ export function ReadErrorView({ onRetry }: { onRetry(): void }): ReactElement {
   );
 }
 
+export function NotFoundView(): ReactElement {
+  const { t } = useTranslation();
+  return <StateView icon="search" title={t('notFound.title')} body={t('notFound.body')} />;
+}
+
 const useStyles = createStyles(({ colors }) => ({
   content: {
     flexGrow: 1,

@@ -10,6 +10,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { LaunchScreen } from './LaunchScreen';
 import { Navigation } from './Navigation';
 import { Providers } from './Providers';
+import { QuarantineNotice } from './QuarantineNotice';
 import { useLaunch } from './useLaunch';
 
 export function App({ services }: { services: AppServices }): ReactElement | null {
@@ -33,7 +34,9 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
               <ErrorBoundary>
                 {launchState.status === 'ready' ? (
                   <Providers databases={launchState.databases}>
-                    <Navigation />
+                    <QuarantineNotice wasQuarantined={launchState.databases.wasQuarantined}>
+                      <Navigation />
+                    </QuarantineNotice>
                   </Providers>
                 ) : (
                   <LaunchScreen state={launchState} onRetry={retryLaunch} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { AppText, Screen, StateView } from '../components';
+import { NewerSchemaError } from '../database';
 import { InsufficientSpaceError } from '../services';
 import { createStyles, spacing, useTheme } from '../theme';
 import type { LaunchState } from './useLaunch';
@@ -41,6 +42,8 @@ export function LaunchScreen({
             })}
             action={action}
           />
+        ) : state.error instanceof NewerSchemaError ? (
+          <StateView icon="info" title={t('newerDataTitle')} body={t('newerDataBody')} />
         ) : (
           <StateView
             icon="warning"

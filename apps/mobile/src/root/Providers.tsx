@@ -3,6 +3,9 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 import { ToastProvider } from '../components';
+import { UserDatabaseContext } from '../database';
+import { SettingsProvider } from '../features/settings';
+import { SyncProvider } from '../features/sync';
 import { ContentDatabaseContext } from '../services';
 import { createStore } from './store';
 import type { Databases } from './useLaunch';
@@ -37,13 +40,19 @@ export function Providers({
   useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <ContentDatabaseContext value={databases.contentDatabase}>
-      <StoreProvider store={store}>
-        <QueryClientProvider client={queryClient}>
-          <ToastProvider>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-          </ToastProvider>
-        </QueryClientProvider>
-      </StoreProvider>
+      <UserDatabaseContext value={databases.userDatabase}>
+        <StoreProvider store={store}>
+          <QueryClientProvider client={queryClient}>
+            <SettingsProvider initialSettings={databases.initialSettings}>
+              <SyncProvider>
+                <ToastProvider>
+                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                </ToastProvider>
+              </SyncProvider>
+            </SettingsProvider>
+          </QueryClientProvider>
+        </StoreProvider>
+      </UserDatabaseContext>
     </ContentDatabaseContext>
   );
 }

@@ -1,4 +1,4 @@
-import { lookupToken } from '@lutrin/lexicon';
+import { findArticle, lookupToken } from '@lutrin/lexicon';
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,8 +42,19 @@ export function useDeepLinks(
       showToast({ message: t('unknownLink'), isError: true });
     }
 
+    async function openArticle(slug: string): Promise<void> {
+      const article = await findArticle(database, slug);
+      if (!article) return reportUnknownLink();
+      navigation.navigate('GuidesTab', {
+        screen: 'Article',
+        params: { articleId: article.id },
+        initial: false,
+      });
+    }
+
     async function openTarget(target: LinkTarget): Promise<void> {
       if (target.kind === 'word') await openWord(target.word);
+      else if (target.kind === 'article') await openArticle(target.slug);
       else reportUnknownLink();
     }
 

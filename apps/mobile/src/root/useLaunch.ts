@@ -1,9 +1,11 @@
 import type { SqlDatabase } from '@lutrin/lexicon';
 import { useCallback, useEffect, useState } from 'react';
+import { getSettings, openUserDatabase, type OpenedUserDatabase, type Settings } from '../database';
 import type { AppServices } from '../services';
 
-export interface Databases {
+export interface Databases extends OpenedUserDatabase {
   contentDatabase: SqlDatabase;
+  initialSettings: Settings;
 }
 
 export type LaunchState =
@@ -15,7 +17,9 @@ async function openDatabases(
   services: AppServices,
   onInstallStart: () => void,
 ): Promise<Databases> {
-  return { contentDatabase: await services.openContentDatabase(onInstallStart) };
+  const contentDatabase = await services.openContentDatabase(onInstallStart);
+  const opened = await openUserDatabase(services.userDatabaseFile);
+  return { ...opened, contentDatabase, initialSettings: await getSettings(opened.userDatabase) };
 }
 
 /** Opens the databases. Returns the progress and a function that tries again after a failure. */

@@ -40,6 +40,7 @@ export const durations = {
   entrance: 320,
   cardExit: 300,
   countUp: 900,
+  searchDebounce: 40,
   skeletonDelay: 180,
   toast: 3600,
   undoToast: 4000,

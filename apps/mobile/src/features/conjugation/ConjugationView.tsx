@@ -13,6 +13,7 @@ import { Column, SectionLabel, VirtualList } from '../../components';
 import { useMeasuredWidth } from '../../hooks';
 import { createStyles, getColumnCount, spacing, useLayout } from '../../theme';
 import { TappableText } from '../lookup';
+import { AgreementRulesLink } from './AgreementRulesLink';
 import { ConjugationControls } from './ConjugationControls';
 import { TenseCard } from './TenseCard';
 
@@ -46,12 +47,18 @@ export function ConjugationView({
 
   const header = (
     <Column width="wideColumn" style={styles.header}>
-      <TappableText text={describeVerb(profile)} variant="excerpt" color="textSecondary" />
+      <TappableText
+        text={describeVerb(profile)}
+        variant="excerpt"
+        color="textSecondary"
+        style={styles.note}
+      />
       <ConjugationControls
         profile={profile}
         options={table.options}
         onChange={(change) => setOptions((current) => ({ ...current, ...change }))}
       />
+      <AgreementRulesLink options={table.options} />
     </Column>
   );
 
@@ -86,7 +93,8 @@ export function ConjugationView({
 
 const useStyles = createStyles(() => ({
   root: { flex: 1 },
-  header: { gap: spacing.md, paddingTop: spacing.lg },
+  header: { paddingTop: spacing.lg, marginBottom: -spacing.md },
+  note: { marginBottom: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.sm },
   cell: { flex: 1 },
 }));

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Column, SectionLabel, WordRow } from '../../components';
 import { createStyles, spacing } from '../../theme';
+import { useRecentEntries } from '../history';
 import { setQuery } from './searchSlice';
 
 const TIP_NAMES = ['inflection', 'sound', 'wildcard', 'meaning'] as const;
@@ -18,6 +19,7 @@ export const SearchHome = memo(function SearchHome({ onSelect }: SearchHomeProps
   const styles = useStyles();
   const { t } = useTranslation('search');
   const dispatch = useDispatch();
+  const { data: entries = [], isPending } = useRecentEntries();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -25,15 +27,30 @@ export const SearchHome = memo(function SearchHome({ onSelect }: SearchHomeProps
       contentContainerStyle={styles.content}
     >
       <Column>
-        <SectionLabel title={t('tipsTitle')} />
-        {TIP_NAMES.map((name) => (
+        {entries.length > 0 && <SectionLabel title={t('recent')} />}
+        {entries.map((entry) => (
           <WordRow
-            key={name}
-            title={t(`tips.${name}.query`)}
-            description={t(`tips.${name}.description`)}
-            onPress={() => dispatch(setQuery(t(`tips.${name}.query`)))}
+            key={entry.id}
+            title={entry.lemma}
+            category={entry.category}
+            description={entry.definition}
+            onPress={() => onSelect(entry)}
           />
         ))}
+        {!isPending && entries.length === 0 && (
+          <>
+            {' '}
+            <SectionLabel title={t('tipsTitle')} />
+            {TIP_NAMES.map((name) => (
+              <WordRow
+                key={name}
+                title={t(`tips.${name}.query`)}
+                description={t(`tips.${name}.description`)}
+                onPress={() => dispatch(setQuery(t(`tips.${name}.query`)))}
+              />
+            ))}
+          </>
+        )}
       </Column>
     </ScrollView>
   );

@@ -1,0 +1,66 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
+import { borderWidths, createStyles, radii, sizes, spacing, useTheme } from '../theme';
+import { AppText } from './AppText';
+
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  label: string;
+  error?: string;
+}
+
+/** A single-line field without autocorrection, with its label above and its error below. */
+export function TextField({ label, error, style, ...inputProps }: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
+  return (
+    <View style={styles.root}>
+      <AppText aria-hidden variant="control" color="textSecondary">
+        {label}
+      </AppText>
+      <TextInput
+        accessibilityLabel={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        spellCheck={false}
+        disableFullscreenUI
+        submitBehavior="submit"
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        placeholderTextColor={colors.textTertiary}
+        selectionColor={colors.accent}
+        {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, isFocused && styles.focused, !!error && styles.invalid, style]}
+      />
+      {error && (
+        <AppText role="alert" color="error">
+          {error}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, typography }) => ({
+  root: { gap: spacing.sm },
+  input: {
+    minHeight: sizes.field,
+    padding: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: borderWidths.outline,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    fontFamily: typography.input.fontFamily,
+    fontSize: typography.input.fontSize,
+    color: colors.textPrimary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.error },
+}));

@@ -1,0 +1,3 @@
+export { ArticleScreen } from './ArticleScreen';
+export { GuideIndexScreen } from './GuideIndexScreen';
+export { GuidesScreen } from './GuidesScreen';

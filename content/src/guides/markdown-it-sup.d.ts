@@ -1,0 +1,3 @@
+declare module 'markdown-it-sup' {
+  export default function addSuperscript(markdown: unknown): void;
+}

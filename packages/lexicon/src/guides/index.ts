@@ -1,0 +1,3 @@
+export * from './guides';
+export * from './schema';
+export * from './searchGuides';
