@@ -5,7 +5,12 @@ import { writeMeaningIndex } from './writeMeaningIndex';
 import { writeSuggestionIndex } from './writeSuggestionIndex';
 import type { StageContext } from '../pipeline/types';
 
-const FULL_TEXT_TABLES = ['expression_index', 'suggestion_index', 'meaning_index'];
+const FULL_TEXT_TABLES = [
+  'wildcard_index',
+  'expression_index',
+  'suggestion_index',
+  'meaning_index',
+];
 
 function mergeSegments(database: Database, table: string): void {
   database.exec(`INSERT INTO ${table} (${table}) VALUES ('optimize')`);

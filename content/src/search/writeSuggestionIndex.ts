@@ -1,8 +1,9 @@
 import type { Database } from 'better-sqlite3';
 import { getDeletionKeys, getLetterMask, getPhoneticIndexKey } from '@lutrin/lexicon';
 
-/** Zipf scale. A rarer inflection is suggested only through the other forms of its entry. */
-const MIN_INFLECTION_FREQUENCY = 0.25;
+/** Zipf scale. A rarer entry is suggested through its lemma and its usual forms only. */
+const MIN_INFLECTED_ENTRY_FREQUENCY = 3;
+const MIN_USUAL_FORM_FREQUENCY = 0.25;
 
 interface Word {
   normalized: string;
@@ -13,7 +14,8 @@ interface Word {
 // With max(), SQLite takes the other columns from the most frequent row of each group.
 const WORDS_SQL = `SELECT f.normalized, f.form, max(f.frequency) AS frequency
   FROM forms f JOIN entries e ON e.key = f.entry_key
-  WHERE f.form = e.lemma OR (f.frequency >= ${MIN_INFLECTION_FREQUENCY} AND instr(f.form, ' ') = 0)
+  WHERE f.form = e.lemma OR (instr(f.form, ' ') = 0
+    AND (e.frequency >= ${MIN_INFLECTED_ENTRY_FREQUENCY} OR f.frequency >= ${MIN_USUAL_FORM_FREQUENCY}))
   GROUP BY f.normalized ORDER BY f.normalized`;
 
 export function writeSuggestionIndex(database: Database): void {

@@ -2,6 +2,7 @@
 export const ERROR_COSTS = {
   omission: 2.2,
   omittedDouble: 1.2,
+  omittedSilentEnding: 1.8,
   insertion: 3.6,
   insertedDouble: 2,
   insertedNeighborKey: 3,
@@ -51,16 +52,19 @@ function isDoubled(text: string, index: number): boolean {
   return text[index] === text[index - 1] || text[index] === text[index + 1];
 }
 
+function isSilentEnding(text: string, index: number): boolean {
+  return index === text.length - 1 && SILENT_ENDINGS.includes(text.charAt(index));
+}
+
 function getOmissionCost(word: string, index: number): number {
-  return isDoubled(word, index) ? ERROR_COSTS.omittedDouble : ERROR_COSTS.omission;
+  if (isDoubled(word, index)) return ERROR_COSTS.omittedDouble;
+  return isSilentEnding(word, index) ? ERROR_COSTS.omittedSilentEnding : ERROR_COSTS.omission;
 }
 
 function getInsertionCost(typed: string, index: number): number {
   const letter = typed.charAt(index);
   if (isDoubled(typed, index)) return ERROR_COSTS.insertedDouble;
-  if (index === typed.length - 1 && SILENT_ENDINGS.includes(letter)) {
-    return ERROR_COSTS.insertedSilentEnding;
-  }
+  if (isSilentEnding(typed, index)) return ERROR_COSTS.insertedSilentEnding;
   const touchesNeighbor =
     NEIGHBOR_KEY_PAIRS.has(letter + typed.charAt(index - 1)) ||
     NEIGHBOR_KEY_PAIRS.has(letter + typed.charAt(index + 1));

@@ -10,6 +10,7 @@ export interface FormMatch<Row extends EntryRow = EntryRow> {
   form: string;
   normalized: string;
   frequency: number;
+  entryFrequency: number;
 }
 
 /** The fields of a `FormMatch`, for the `forms` row `f` and the `entries` row `e`. */
@@ -21,6 +22,7 @@ export function getFormMatchFields(entryFields = getEntryRowFields('e')): Record
     form: 'f.form',
     normalized: 'f.normalized',
     frequency: 'f.frequency',
+    entryFrequency: 'e.frequency',
   };
 }
 

@@ -1,7 +1,7 @@
 export * from './indexKeys';
 export { lookupToken } from './lookupToken';
 export { getMeaningTerms } from './meaningTerms';
-export { MAX_QUERY_LENGTH, splitWords } from './queryText';
+export { removeSeparators, splitWords } from './queryText';
 export { foldCase } from './rankForms';
 export { SEARCH_SCHEMA } from './schema';
 export { searchByMeaning } from './searchByMeaning';

@@ -3,6 +3,14 @@ import { getPhoneticKey } from './phoneticKey';
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const LETTER_BITS = new Map([...ALPHABET].map((letter, index) => [letter, 1 << index]));
 const DELETION_PREFIX_LENGTH = 7;
+/** Keys hold only letters and digits, so that FTS5 reads each as one token. */
+const BOUNDARY = '0';
+const NON_LETTER = '1';
+const PHONETIC_MARKER = '2';
+
+function encodeNonLetters(text: string): string {
+  return text.replace(/[^a-z]/g, NON_LETTER);
+}
 
 /**
  * Returns a 52-bit set: one bit for each letter of `normalized`, and a second bit for each letter
@@ -24,10 +32,10 @@ export function getLetterMask(normalized: string): number {
  * within two edits of each other share at least one of these keys (the SymSpell method).
  */
 export function getDeletionKeys(normalized: string): string[] {
-  const prefix = normalized
-    .slice(0, DELETION_PREFIX_LENGTH)
-    .replace(/[^a-z]/g, '1')
-    .padEnd(DELETION_PREFIX_LENGTH, '0');
+  const prefix = encodeNonLetters(normalized.slice(0, DELETION_PREFIX_LENGTH)).padEnd(
+    DELETION_PREFIX_LENGTH,
+    BOUNDARY,
+  );
   const keys = new Set<string>();
   for (let first = 0; first < prefix.length; first++) {
     for (let second = first + 1; second < prefix.length; second++) {
@@ -39,5 +47,32 @@ export function getDeletionKeys(normalized: string): string[] {
 
 /** Returns the phonetic key of `spelling`, with a first character that no deletion key has. */
 export function getPhoneticIndexKey(spelling: string): string {
-  return `9${getPhoneticKey(spelling)}`;
+  return PHONETIC_MARKER + getPhoneticKey(spelling);
+}
+
+function listBigrams(text: string): string[] {
+  return [...text.slice(1)].map((character, index) => text.charAt(index) + character);
+}
+
+function getLengthKey(text: string): string {
+  return `length${[...text].length}`;
+}
+
+/** Returns the length, the letters and the bigrams of a normalized lemma, its two ends included. */
+export function getLemmaPatternKeys(normalized: string): string[] {
+  const letters = encodeNonLetters(normalized);
+  return [getLengthKey(normalized), ...letters, ...listBigrams(BOUNDARY + letters + BOUNDARY)];
+}
+
+/** Returns the keys that every lemma matching the normalized wildcard `pattern` has. */
+export function getRequiredPatternKeys(pattern: string): string[] {
+  const keys = pattern.split(/[*?]/).flatMap((literal, index, literals) => {
+    if (literal === '') return [];
+    const text =
+      (index === 0 ? BOUNDARY : '') +
+      encodeNonLetters(literal) +
+      (index === literals.length - 1 ? BOUNDARY : '');
+    return text.length === 1 ? [text] : listBigrams(text);
+  });
+  return [...new Set(pattern.includes('*') ? keys : [...keys, getLengthKey(pattern)])];
 }

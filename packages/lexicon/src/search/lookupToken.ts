@@ -4,30 +4,40 @@ import { cleanText, normalizeText } from '../text';
 import { findFormMatches, toEntryRow } from './formMatches';
 import type { FormMatch } from './formMatches';
 import { hasAlphanumeric, MAX_QUERY_LENGTH, trimPunctuation } from './queryText';
-import type { StrippedQuery } from './queryText';
+import type { WordQuery } from './queryText';
 import { foldCase, getFormScore } from './rankForms';
 import { deduplicateEntries, sortByScore } from './ranking';
 import { suggestEntries } from './suggestEntries';
 import type { TokenLookup } from './types';
 
 const ELISION_PATTERN = /^(?:[cdjlmnst]|\p{L}*qu)’(?=\p{L})/iu;
-const VERB_ELISION_PATTERN = /^[jmnst]’/i;
 const CLITIC_PATTERN =
   /(?:-t)?(?:-(?:je|tu|ils?|elles?|on|nous|vous|ce|moi|toi|lui|leur|les?|la|en|y|[lmt]’(?:en|y)))+$/i;
 const ENTRY_FIELDS = getEntryFields('e');
 
-/** Returns the words that `token` may stand for, from the whole token to its parts. */
-function listTokenReadings(token: string): StrippedQuery[] {
-  const word = token.replace(ELISION_PATTERN, '');
-  const prefersVerb = VERB_ELISION_PATTERN.test(token);
-  const withoutClitics = word.replace(CLITIC_PATTERN, '');
-  return [
-    { text: token, prefersVerb: false },
-    { text: word, prefersVerb },
-    { text: withoutClitics, prefersVerb: withoutClitics !== word },
-    { text: word.replace(/-/g, ' '), prefersVerb },
-    ...word.split(/[-’ ]/).map((text) => ({ text, prefersVerb })),
-  ];
+interface TokenReadings {
+  whole: WordQuery;
+  /** Without the elision, from the longest. Only the first that has an entry counts. */
+  words: WordQuery[];
+  /** For a compound without an entry. */
+  parts: WordQuery[];
+  elision: WordQuery;
+}
+
+function listTokenReadings(token: string): TokenReadings {
+  const elision = ELISION_PATTERN.exec(token)?.[0] ?? '';
+  const word = token.slice(elision.length);
+  const expected = /^[jmnst]’/i.test(elision) ? 'verb' : /^l’/i.test(elision) ? 'noun' : null;
+  return {
+    whole: { text: token, expected: null },
+    words: [
+      { text: word, expected },
+      { text: word.replace(CLITIC_PATTERN, ''), expected: 'verb' },
+      { text: word.replace(/-/g, ' '), expected },
+    ],
+    parts: word.split(/[-’ ]/).map((text) => ({ text, expected: null })),
+    elision: { text: elision, expected: null },
+  };
 }
 
 /** Printed text has its accents, except on a capital: "Etat", "A". */
@@ -42,30 +52,37 @@ function isPrintedSpelling(form: string, text: string): boolean {
   );
 }
 
-function rankTokenMatches(matches: FormMatch<Entry>[], reading: StrippedQuery): Entry[] {
+function rankTokenMatches(allMatches: FormMatch<Entry>[], reading: WordQuery): Entry[] {
+  const normalized = normalizeText(reading.text);
+  const matches = allMatches.filter((match) => match.normalized === normalized);
   const spelledMatches = matches.filter(({ form }) => isPrintedSpelling(form, reading.text));
-  const ranked = sortByScore(spelledMatches.length > 0 ? spelledMatches : matches, (match) =>
+  return sortByScore(spelledMatches.length > 0 ? spelledMatches : matches, (match) =>
     getFormScore(match, reading),
-  );
-  return deduplicateEntries(ranked.map(toEntryRow));
+  ).map(toEntryRow);
 }
 
 /** Returns the entries for a tapped word, most probable first, or else spelling suggestions. */
 export async function lookupToken(database: SqlDatabase, token: string): Promise<TokenLookup> {
   const text = token.length > MAX_QUERY_LENGTH ? '' : trimPunctuation(cleanText(token));
   if (!hasAlphanumeric(text)) return { results: [], suggestions: [] };
-  const readings = listTokenReadings(text);
-  const keys = readings.map((reading) => normalizeText(reading.text));
+  const { whole, words, parts, elision } = listTokenReadings(text);
+  const keys = [whole, ...words, ...parts, elision].map((reading) => normalizeText(reading.text));
   const matches = await findFormMatches<Entry>(database, keys, ENTRY_FIELDS);
-  for (const [index, reading] of readings.entries()) {
-    const readingMatches = matches.filter(({ normalized }) => normalized === keys[index]);
-    if (readingMatches.length > 0) {
-      return { results: rankTokenMatches(readingMatches, reading), suggestions: [] };
-    }
+  const findEntries = (reading: WordQuery): Entry[] => rankTokenMatches(matches, reading);
+
+  const wordEntries = words.map(findEntries).find((entries) => entries.length > 0) ?? [];
+  // After "j’" comes a verb, even though "j’aime" is also a noun.
+  const entries = /^j’/i.test(text)
+    ? [...wordEntries, ...findEntries(whole)]
+    : [...findEntries(whole), ...wordEntries];
+  if (entries.length === 0) entries.push(...parts.flatMap(findEntries));
+  if (entries.length === 0) {
+    const word = text.slice(elision.text.length).replace(CLITIC_PATTERN, '');
+    return {
+      results: [],
+      suggestions: await suggestEntries(database, { text: word, expected: null }),
+    };
   }
-  const word = text.replace(ELISION_PATTERN, '').replace(CLITIC_PATTERN, '');
-  return {
-    results: [],
-    suggestions: await suggestEntries(database, { text: word, prefersVerb: false }),
-  };
+  const results = deduplicateEntries([...entries, ...findEntries(elision).slice(0, 1)]);
+  return { results, suggestions: [] };
 }

@@ -1,10 +1,11 @@
 import { buildJsonObject, queryJson, selectJsonArray } from '../content';
 import type { EntryRow, SqlDatabase } from '../content';
 import { getEntryRowFields } from '../entries';
-import { compactText, normalizeText } from '../text';
+import { normalizeText } from '../text';
 import { getFormMatchFields } from './formMatches';
 import type { FormMatch } from './formMatches';
-import type { StrippedQuery } from './queryText';
+import { removeSeparators } from './queryText';
+import type { WordQuery } from './queryText';
 import { rankExactMatches } from './rankForms';
 
 export const MAX_RESULT_COUNT = 50;
@@ -33,11 +34,12 @@ const MATCH_SQL = `WITH query (normalized, compact) AS (VALUES (?, ?)) SELECT ${
 })} AS json FROM query`;
 
 /** Matches `query` as a whole lemma or form, and as a prefix, in one round trip. */
-export async function matchWord(database: SqlDatabase, query: StrippedQuery): Promise<WordMatches> {
+export async function matchWord(database: SqlDatabase, query: WordQuery): Promise<WordMatches> {
+  const normalized = normalizeText(query.text);
   const matches = await queryJson<{ exact: FormMatch[]; completions: EntryRow[] }>(
     database,
     MATCH_SQL,
-    [normalizeText(query.text), compactText(query.text)],
+    [normalized, removeSeparators(normalized)],
   );
   return {
     exact: rankExactMatches(matches?.exact ?? [], query),

@@ -12,7 +12,7 @@ const STEMMING_RULES: [pattern: RegExp, replacement: string][] = [
   [/^yeux$/, 'oeil'],
   [/(..[^e])aux$/, '$1al'],
   [/(...)[sx]$/, '$1'],
-  [/(...)(?:issant|issent|ant|ent|er|ir|ee|e|it|ie|i)$/, '$1'],
+  [/(...)(?:issant|issent|ation|ateur|euse|eur|ant|ent|er|ir|ee|e|it|ie|i)$/, '$1'],
   [/(..)(.)\2$/, '$1$2'],
 ];
 

@@ -5,10 +5,10 @@ const ARTICLE_PATTERN = /^(?:(?:le|la|les|un|une|des|du|de) |[ld]’ ?)+(?=\S)/i
 const PRONOUN_PATTERN =
   /^(?:(?:que|je|tu|ils?|elles?|on|nous|vous|ne|me|te|se|en|y) |(?:qu|[jnmtsc])’ ?)+(?=\S)/i;
 
-export interface StrippedQuery {
+export interface WordQuery {
   text: string;
-  /** True after a pronoun, which only a verb can follow. */
-  prefersVerb: boolean;
+  /** What a removed pronoun or article announces. */
+  expected: 'verb' | 'noun' | null;
 }
 
 export function hasWildcard(text: string): boolean {
@@ -28,11 +28,15 @@ export function splitWords(text: string): string[] {
   return text.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** Returns the key under which "porte-monnaie", "porte monnaie" and "portemonnaie" meet. */
+export function removeSeparators(normalized: string): string {
+  return normalized.replace(/[ ’.,!-]/g, '');
+}
+
 /** Removes the leading pronouns and articles of a cleaned text, and never its last word. */
-export function stripLeadingFunctionWords(text: string): StrippedQuery {
+export function stripLeadingFunctionWords(text: string): WordQuery {
   const withoutPronouns = text.replace(PRONOUN_PATTERN, '');
-  return {
-    text: withoutPronouns.replace(ARTICLE_PATTERN, ''),
-    prefersVerb: withoutPronouns !== text,
-  };
+  const stripped = withoutPronouns.replace(ARTICLE_PATTERN, '');
+  if (withoutPronouns !== text) return { text: stripped, expected: 'verb' };
+  return { text: stripped, expected: stripped === text ? null : 'noun' };
 }

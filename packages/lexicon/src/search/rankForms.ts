@@ -2,13 +2,13 @@ import type { EntryRow } from '../content';
 import { normalizeText } from '../text';
 import { toEntryRow } from './formMatches';
 import type { FormMatch } from './formMatches';
-import type { StrippedQuery } from './queryText';
+import type { WordQuery } from './queryText';
 import { deduplicateEntries, sortByScore } from './ranking';
 
 /** Larger than any Zipf frequency, so that frequency only orders a tier. */
 const TIER_SCORE = 10;
-/** Larger than the score of the highest tier. */
-const PREFERRED_VERB_SCORE = 8 * TIER_SCORE;
+/** Only a verb can follow a pronoun, so it passes every tier. An article is a mere hint. */
+const EXPECTED_CATEGORY_SCORES = { verb: 8 * TIER_SCORE, noun: 1 };
 const CASE_MISMATCH_PENALTY = 2;
 const PROPER_NOUN_PENALTY = 0.5;
 /** An unaccented query counts as a deliberate spelling only for a word at least this frequent. */
@@ -20,19 +20,19 @@ export function foldCase(text: string): string {
 }
 
 /** Returns the form's Zipf frequency, adjusted for the case and the context of `query`. */
-export function getFormScore(match: FormMatch, query: StrippedQuery): number {
+export function getFormScore(match: FormMatch, query: WordQuery): number {
   const { form, frequency, partOfSpeech } = match;
   const lacksCapital = form !== form.toLowerCase() && query.text === query.text.toLowerCase();
   return (
     frequency +
-    (query.prefersVerb && partOfSpeech === 'verb' ? PREFERRED_VERB_SCORE : 0) -
+    (partOfSpeech === query.expected ? EXPECTED_CATEGORY_SCORES[partOfSpeech] : 0) -
     (lacksCapital ? CASE_MISMATCH_PENALTY : 0) -
     (partOfSpeech === 'properNoun' ? PROPER_NOUN_PENALTY : 0)
   );
 }
 
 /** Orders exact matches: the spelling typed, then lemmas before inflections, then by frequency. */
-export function rankExactMatches(matches: FormMatch[], query: StrippedQuery): EntryRow[] {
+export function rankExactMatches(matches: FormMatch[], query: WordQuery): EntryRow[] {
   const typed = foldCase(query.text);
   const normalized = normalizeText(typed);
   const isTyped = ({ form }: FormMatch): boolean => foldCase(form) === typed;

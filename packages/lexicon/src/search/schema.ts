@@ -7,14 +7,10 @@ CREATE TABLE compound_forms (
   PRIMARY KEY (compact, normalized)
 ) WITHOUT ROWID;
 
--- A narrow copy of the lemmas, for the patterns that start with a wildcard.
-CREATE TABLE wildcard_lemmas (
-  entry_key INTEGER PRIMARY KEY REFERENCES entries,
-  letter_mask INTEGER NOT NULL,
-  normalized TEXT NOT NULL
-);
+-- The pattern keys of each lemma. The rowid is the entry's key.
+CREATE VIRTUAL TABLE wildcard_index USING fts5 (keys, content = '', columnsize = 0, detail = none);
 
--- The words of each multiword lemma. The rowid is the entry's key.
+-- The words of each multiword or hyphenated lemma. The rowid is the entry's key.
 CREATE VIRTUAL TABLE expression_index USING fts5 (words, content = '', columnsize = 0, detail = none);
 
 -- The normalized forms that can be suggested.

@@ -10,7 +10,7 @@ import {
   stripLeadingFunctionWords,
   trimPunctuation,
 } from './queryText';
-import type { StrippedQuery } from './queryText';
+import type { WordQuery } from './queryText';
 import { deduplicateEntries } from './ranking';
 import { suggestEntries } from './suggestEntries';
 import type { SearchError, SearchResponse } from './types';
@@ -24,7 +24,7 @@ interface Hits {
   /** Completions, expressions and the entries of the first word. */
   partial: EntryRow[];
   /** The part of the query that suggestions correct, or null when it needs no correction. */
-  correctable: StrippedQuery | null;
+  correctable: WordQuery | null;
 }
 
 function createEmptyResponse(error: SearchError | null): SearchResponse {
@@ -56,7 +56,7 @@ async function findPhraseHits(
 }
 
 async function findHits(database: SqlDatabase, text: string): Promise<Hits> {
-  const query = { text, prefersVerb: false };
+  const query = { text, expected: null };
   const { exact, completions } = await matchWord(database, query);
   return exact.length === 0 && /[ ’]/.test(text)
     ? findPhraseHits(database, text, completions)
@@ -77,6 +77,6 @@ export async function searchEntries(database: SqlDatabase, query: string): Promi
     correctable !== null &&
     (results.length < MIN_HIT_COUNT ||
       (exact.length === 0 && correctable.text.length >= MIN_CORRECTED_LENGTH));
-  const suggestions = needsSuggestions ? await suggestEntries(database, correctable, exact) : [];
+  const suggestions = needsSuggestions ? await suggestEntries(database, correctable) : [];
   return { results, suggestions, error: null };
 }

@@ -3,7 +3,8 @@ import { normalizeText } from '../text';
 import { ERROR_COSTS, getEditCost } from './editCost';
 import { findFormMatches, toEntryRow } from './formMatches';
 import type { FormMatch } from './formMatches';
-import type { StrippedQuery } from './queryText';
+import { removeSeparators } from './queryText';
+import type { WordQuery } from './queryText';
 import { deduplicateBy, sortByScore } from './ranking';
 import { findSuggestionCandidates } from './suggestionCandidates';
 import type { SuggestionCandidate } from './suggestionCandidates';
@@ -13,10 +14,14 @@ const MAX_SUGGESTION_COUNT = 8;
 const SHORTLIST_LENGTH = 16;
 /** The cost of the two least likely edits. */
 const MAX_COST = 2 * ERROR_COSTS.substitution + ERROR_COSTS.wrongInitial;
+/** Zipf scale. A form this much more frequent than the typed one may be what was meant. */
+const MIN_FREQUENCY_GAIN = 2;
 const ACCENTED_LETTER_PATTERN = /[àâäçéèêëîïôöùûüÿ]/g;
 
 export const SUGGESTION_WEIGHTS = {
   frequency: 0.7,
+  /** The share of the entry's frequency, which is surer than that of one form. */
+  entryShare: 0.3,
   homophoneBase: 1.2,
   homophoneEditShare: 0.3,
   extraAccent: 0.8,
@@ -40,14 +45,15 @@ function countAccentsMissingFrom(text: string, reference: string): number {
 }
 
 /** Returns the cost of what normalization hides: accents, capitals and the category. */
-function getFormCost({ form, partOfSpeech }: FormMatch, query: StrippedQuery): number {
+function getFormCost({ form, partOfSpeech }: FormMatch, query: WordQuery): number {
   const typed = query.text.toLowerCase();
   const lowerCaseForm = form.toLowerCase();
   return (
     SUGGESTION_WEIGHTS.extraAccent * countAccentsMissingFrom(lowerCaseForm, typed) +
     SUGGESTION_WEIGHTS.missingAccent * countAccentsMissingFrom(typed, lowerCaseForm) +
     SUGGESTION_WEIGHTS.missingCapital * Number(form !== lowerCaseForm && query.text === typed) +
-    SUGGESTION_WEIGHTS.verbAfterPronoun * Number(query.prefersVerb && partOfSpeech !== 'verb')
+    SUGGESTION_WEIGHTS.verbAfterPronoun *
+      Number(query.expected === 'verb' && partOfSpeech !== 'verb')
   );
 }
 
@@ -70,21 +76,32 @@ function shortlistCandidates(
   );
 }
 
-/** Returns the lemmas that `query` probably misspells, best first, other than `excludedRows`. */
-export async function suggestEntries(
-  database: SqlDatabase,
-  query: StrippedQuery,
-  excludedRows: EntryRow[] = [],
-): Promise<EntryRow[]> {
-  const candidates = await findSuggestionCandidates(database, query.text);
-  const costs = shortlistCandidates(normalizeText(query.text), candidates);
+/** Leaves out the lemmas that the query matches, unless it is a rare spelling of a usual form. */
+function excludeExactMatches(matches: FormMatch[], typed: string): FormMatch[] {
+  const compactTyped = removeSeparators(typed);
+  const exactMatches = matches.filter(
+    (match) => removeSeparators(match.normalized) === compactTyped,
+  );
+  return matches.filter((match) =>
+    exactMatches.every(
+      (exact) =>
+        exact.entry.lemma !== match.entry.lemma ||
+        (!exactMatches.includes(match) && match.frequency >= exact.frequency + MIN_FREQUENCY_GAIN),
+    ),
+  );
+}
+
+/** Returns the lemmas that `query` probably misspells, best first. */
+export async function suggestEntries(database: SqlDatabase, query: WordQuery): Promise<EntryRow[]> {
+  const typed = normalizeText(query.text);
+  const costs = shortlistCandidates(typed, await findSuggestionCandidates(database, query.text));
   if (costs.size === 0) return [];
-  const excludedLemmas = new Set(excludedRows.map(({ lemma }) => lemma));
-  const matches = await findFormMatches(database, [...costs.keys()]);
+  const matches = await findFormMatches(database, [typed, ...costs.keys()]);
+  const { frequency: frequencyWeight, entryShare } = SUGGESTION_WEIGHTS;
   const ranked = sortByScore(
-    matches.filter(({ entry, isOffensive }) => !isOffensive && !excludedLemmas.has(entry.lemma)),
+    excludeExactMatches(matches, typed).filter(({ isOffensive }) => !isOffensive),
     (match) =>
-      SUGGESTION_WEIGHTS.frequency * match.frequency -
+      frequencyWeight * (entryShare * match.entryFrequency + (1 - entryShare) * match.frequency) -
       (costs.get(match.normalized) ?? 0) -
       getFormCost(match, query),
   );

@@ -1,4 +1,4 @@
-import { queryJson } from '../content';
+import { buildJsonObject, queryJson } from '../content';
 import type { SqlDatabase } from '../content';
 import { normalizeText } from '../text';
 import { getDeletionKeys, getLetterMask, getPhoneticIndexKey } from './indexKeys';
@@ -14,47 +14,54 @@ const MAX_NEIGHBOR_COUNT = 40;
 const MAX_HOMOPHONE_COUNT = 10;
 /** Preselects by frequency, less this much for each edit that the masks and lengths prove. */
 const CENTIZIPF_PER_EDIT = 250;
+/** From this length, a word stays recognizable after three edits. */
+const LONG_WORD_LENGTH = 9;
 
-function clearLowestBit(mask: string): string {
-  return `(${mask} & (${mask} - 1))`;
-}
-
-function hasAtMostTwoBits(mask: string): string {
-  return `${clearLowestBit(clearLowestBit(mask))} = 0`;
+function clearLowestBits(mask: string, bitCount: number): string {
+  return bitCount === 0 ? mask : clearLowestBits(`(${mask} & (${mask} - 1))`, bitCount - 1);
 }
 
 function countUpToTwoBits(mask: string): string {
-  return `(${mask} <> 0) + (${clearLowestBit(mask)} <> 0)`;
+  return `(${mask} <> 0) + (${clearLowestBits(mask, 1)} <> 0)`;
 }
 
 const INDEXED_WORDS = `suggestion_index i JOIN suggestion_words w ON w.key = i.rowid
   WHERE suggestion_index MATCH ?`;
 
-const NEIGHBORS_SQL = `SELECT normalized, centizipf, 0 AS is_homophone FROM (
-    SELECT normalized, centizipf, letter_mask & ~? AS added, ? & ~letter_mask AS removed,
-      abs(length(normalized) - ?) AS length_difference
-    FROM ${INDEXED_WORDS})
-  WHERE ${hasAtMostTwoBits('added')} AND ${hasAtMostTwoBits('removed')} AND length_difference <= 2
-  ORDER BY ${CENTIZIPF_PER_EDIT}
-    * max(1, ${countUpToTwoBits('added')}, ${countUpToTwoBits('removed')}, length_difference)
-    - centizipf
-  LIMIT ${MAX_NEIGHBOR_COUNT}`;
+function buildCandidatesSql(maxEditCount: number): string {
+  const neighbors = `SELECT normalized, centizipf, 0 AS is_homophone FROM (
+      SELECT normalized, centizipf, letter_mask & ~? AS added, ? & ~letter_mask AS removed,
+        abs(length(normalized) - ?) AS length_difference
+      FROM ${INDEXED_WORDS})
+    WHERE ${clearLowestBits('added', maxEditCount)} = 0
+      AND ${clearLowestBits('removed', maxEditCount)} = 0 AND length_difference <= ${maxEditCount}
+    ORDER BY ${CENTIZIPF_PER_EDIT}
+      * max(1, ${countUpToTwoBits('added')}, ${countUpToTwoBits('removed')}, length_difference)
+      - centizipf
+    LIMIT ${MAX_NEIGHBOR_COUNT}`;
+  const homophones = `SELECT normalized, centizipf, 1 FROM ${INDEXED_WORDS}
+    ORDER BY centizipf DESC LIMIT ${MAX_HOMOPHONE_COUNT}`;
+  const candidate = buildJsonObject({
+    normalized: 'normalized',
+    frequency: 'centizipf / 100.0',
+    isHomophone: 'is_homophone',
+  });
+  return `SELECT json_group_array(${candidate}) AS json
+    FROM (SELECT * FROM (${neighbors}) UNION ALL SELECT * FROM (${homophones}))`;
+}
 
-const HOMOPHONES_SQL = `SELECT normalized, centizipf, 1 FROM ${INDEXED_WORDS}
-  ORDER BY centizipf DESC LIMIT ${MAX_HOMOPHONE_COUNT}`;
+const SHORT_WORD_SQL = buildCandidatesSql(2);
+const LONG_WORD_SQL = buildCandidatesSql(3);
 
-const CANDIDATES_SQL = `SELECT json_group_array(json_object('normalized', normalized,
-    'frequency', centizipf / 100.0, 'isHomophone', is_homophone)) AS json
-  FROM (SELECT * FROM (${NEIGHBORS_SQL}) UNION ALL SELECT * FROM (${HOMOPHONES_SQL}))`;
-
-/** Returns the likeliest forms that may be within two edits of `text`, and those that sound like it. */
+/** Returns the likeliest forms that may be a few edits from `text`, and those that sound like it. */
 export async function findSuggestionCandidates(
   database: SqlDatabase,
   text: string,
 ): Promise<SuggestionCandidate[]> {
   const typed = normalizeText(text);
   const mask = getLetterMask(typed);
-  const candidates = await queryJson<SuggestionCandidate[]>(database, CANDIDATES_SQL, [
+  const sql = typed.length < LONG_WORD_LENGTH ? SHORT_WORD_SQL : LONG_WORD_SQL;
+  const candidates = await queryJson<SuggestionCandidate[]>(database, sql, [
     mask,
     mask,
     typed.length,
