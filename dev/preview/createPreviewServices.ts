@@ -1,4 +1,5 @@
 import type { SqlDatabase } from '@lutrin/lexicon';
+import { createHttpSyncClient } from '@lutrin/mobile/src/api';
 import {
   InsufficientSpaceError,
   type AppServices,
@@ -8,6 +9,7 @@ import { MapViewStandIn, WebViewStandIn } from './nativeViews';
 import { contentDatabase, createUserDatabaseFile } from './remoteDatabases';
 import { getScenario, SCENARIO_EVENT } from './scenario';
 import { showShareSheet } from './shareSheet';
+import { tokenStore } from './tokenStore';
 
 const SIMULATED_MISSING_BYTE_COUNT = 240_000_000;
 
@@ -34,6 +36,11 @@ export function createPreviewServices(): AppServices {
   return {
     openContentDatabase,
     userDatabaseFile: createUserDatabaseFile(),
+    syncClient: createHttpSyncClient(
+      getScenario().syncServerUrl ?? process.env.EXPO_PUBLIC_SYNC_SERVER_URL,
+      { isRelease: false },
+    ),
+    tokenStore,
     networkMonitor: {
       checkIsOnline: async () => !getScenario().isOffline,
       subscribe: (listener) =>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { useEffect, type ReactElement } from 'react';
 import { Text } from 'react-native';
 import type { AppServices, MapViewProps, NetworkMonitor, WebViewProps } from '../src/services';
+import { createFakeTokenStore, FakeSyncClient } from './FakeSyncClient';
 import { TEST_CONTENT_PATH } from './paths';
 import { createUserDatabaseFile, openSqliteFile } from './sqliteFile';
 
@@ -39,6 +40,8 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
   return {
     openContentDatabase: async () => openSqliteFile(TEST_CONTENT_PATH, { readonly: true }),
     userDatabaseFile: createUserDatabaseFile(),
+    syncClient: new FakeSyncClient(),
+    tokenStore: createFakeTokenStore(),
     networkMonitor: createFakeNetworkMonitor(),
     createUuid: randomUUID,
     shareText: jest.fn(async () => undefined),

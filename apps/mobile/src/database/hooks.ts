@@ -50,13 +50,18 @@ function flattenPages<Row>({ pages }: { pages: Row[][] }): Row[] {
   return pages.flat();
 }
 
+interface PagedQuery<Row> {
+  query: UseInfiniteQueryResult<Row[]>;
+  loadNextPage(): void;
+}
+
 /** Reads a long list a page at a time. `readPage` must return one row for each row in its range. */
 export function usePagedUserQuery<Row>(
   key: UserQueryKey,
   readPage: (database: SqlDatabase, range: PageRange) => Promise<Row[]>,
-): UseInfiniteQueryResult<Row[]> {
+): PagedQuery<Row> {
   const database = useUserDatabase();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['user', ...key],
     queryFn: ({ pageParam }) => readPage(database, { offset: pageParam, limit: PAGE_SIZE }),
     initialPageParam: 0,
@@ -65,6 +70,12 @@ export function usePagedUserQuery<Row>(
     select: flattenPages<Row>,
     staleTime: Infinity,
   });
+  async function loadNextPage(): Promise<void> {
+    // Cancelling a refresh in progress would keep the stale pages, so it is awaited instead.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+  return { query, loadNextPage: () => void (query.hasNextPage && loadNextPage()) };
 }
 
 /** Resolves to whether the write succeeded. It never rejects: a failure is shown in a toast. */

@@ -1,3 +1,4 @@
+export * from './useCurrentTime';
 export * from './useDebouncedValue';
 export * from './useMeasuredWidth';
 export * from './useOnlineLoad';

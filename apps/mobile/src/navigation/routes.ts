@@ -22,6 +22,7 @@ export type StackParamList = {
   Game: undefined;
   Settings: undefined;
   SignIn: undefined;
+  Privacy: undefined;
 };
 
 export type TabParamList = {

@@ -1,5 +1,6 @@
 import type { GeoPlace, SqlDatabase, SqlValue } from '@lutrin/lexicon';
 import type { ComponentType } from 'react';
+import type { SyncClient } from '../api';
 
 export type Unsubscribe = () => void;
 
@@ -15,6 +16,12 @@ export interface UserDatabaseFile {
   open(): Promise<WritableDatabase>;
   /** Renames the closed file and its journal, so that the next `open` starts an empty one. */
   quarantine(): Promise<void>;
+}
+
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
 }
 
 export interface NetworkMonitor {
@@ -44,6 +51,9 @@ export interface AppServices {
   /** Calls `onInstallStart` when the content must be copied first. */
   openContentDatabase(onInstallStart: () => void): Promise<SqlDatabase>;
   userDatabaseFile: UserDatabaseFile;
+  /** Null when the build has no usable server address. */
+  syncClient: SyncClient | null;
+  tokenStore: TokenStore;
   networkMonitor: NetworkMonitor;
   createUuid(): string;
   /** Resolves when the share sheet closes, whether or not the text was shared. */

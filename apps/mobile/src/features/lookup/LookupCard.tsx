@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Aside, Button, Headword, IconButton, LinkRow } from '../../components';
 import { createStyles, spacing } from '../../theme';
+import { FavoriteButton } from '../favorites';
 import { TappableText } from './TappableText';
 
 const ETYMOLOGY_LINE_COUNT = 4;
@@ -34,6 +35,7 @@ export function LookupCard({
       <View style={styles.heading}>
         <View style={styles.titleRow}>
           <Headword text={entry.lemma} variant="cardWord" style={styles.title} />
+          <FavoriteButton kind="word" refId={entry.id} label={entry.lemma} />
           <IconButton icon="close" accessibilityLabel={t('common:close')} onPress={onClose} />
         </View>
         <View style={styles.details}>

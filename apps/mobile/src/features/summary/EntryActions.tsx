@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components';
 import { useAppNavigation } from '../../navigation';
+import { FavoriteButton } from '../favorites';
 
 /** The header buttons of an entry. A button whose record is missing is hidden. */
 export function EntryActions({ entry }: { entry: Entry }): ReactElement {
@@ -25,6 +26,7 @@ export function EntryActions({ entry }: { entry: Entry }): ReactElement {
           onPress={() => navigation.push('Encyclopedia', { title: encyclopediaTitle })}
         />
       )}
+      <FavoriteButton kind="word" refId={id} label={entry.lemma} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { ChipStrip, Column, QueryView, Skeleton, SkeletonBlock } from '../../com
 import { useMeasuredWidth } from '../../hooks';
 import { useAppNavigation, type StackParamList } from '../../navigation';
 import { createStyles, getColumnCount, sizes, spacing, useLayout } from '../../theme';
+import { useRecordView } from '../history';
 import { DictionaryCard } from './DictionaryCard';
 import { SummaryHeading } from './SummaryHeading';
 import { useSummary } from './useSummary';
@@ -48,6 +49,7 @@ function getHomographLabel(
 
 function LoadedSummary({
   summary,
+  query,
   matchedForm,
   onSelectHomograph,
 }: SummaryViewProps & { summary: Summary }): ReactElement {
@@ -57,6 +59,7 @@ function LoadedSummary({
   const { fontScale } = useLayout();
   const [width, handleLayout] = useMeasuredWidth();
   const { entry, homographs, cards } = summary;
+  useRecordView(entry, query);
   const fittingCount = getColumnCount(width - 2 * spacing.xl, MIN_CARD_WIDTH * fontScale, 5);
   // Wide screens get wider cards, not only more of them.
   const columnCount = fittingCount <= 2 ? fittingCount : fittingCount - 1;

@@ -3,12 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import * as SplashScreen from 'expo-splash-screen';
 import { BackHandler, Linking, Platform, Share } from 'react-native';
+import { createHttpSyncClient } from '../../api';
 import type { AppServices } from '../types';
 import { openContentDatabase, type BundledContent } from './contentDatabase';
 import { NativeMapView } from './NativeMapView';
 import { NativeWebView } from './NativeWebView';
 import { createNetworkMonitor } from './networkMonitor';
 import { speakText } from './speech';
+import { tokenStore } from './tokenStore';
 import { userDatabaseFile } from './userDatabaseFile';
 
 const HAPTICS = {
@@ -25,6 +27,10 @@ export function createNativeServices(content: BundledContent): AppServices {
   return {
     openContentDatabase: (onInstallStart) => openContentDatabase(content, onInstallStart),
     userDatabaseFile,
+    syncClient: createHttpSyncClient(process.env.EXPO_PUBLIC_SYNC_SERVER_URL, {
+      isRelease: !__DEV__,
+    }),
+    tokenStore,
     networkMonitor: createNetworkMonitor(),
     createUuid: randomUUID,
     shareText: async (message) => void (await Share.share({ message })),

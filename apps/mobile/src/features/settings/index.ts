@@ -1,0 +1,3 @@
+export { PrivacyScreen } from './PrivacyScreen';
+export { SettingsProvider } from './SettingsProvider';
+export { SettingsScreen } from './SettingsScreen';

@@ -1,0 +1,6 @@
+export { AccountSection } from './AccountSection';
+export { SignInScreen } from './SignInScreen';
+export { SyncProvider, useSyncController } from './SyncProvider';
+export { SyncSection } from './SyncSection';
+export { syncSlice } from './syncSlice';
+export { SyncStatusLink } from './SyncStatusLine';
