@@ -20,6 +20,7 @@ interface FormEvidence {
 /** The typical Zipf frequency of each of Grammalecte's classes, from the ranks that it spans. */
 const CLASS_FREQUENCIES = [0.8, 0.9, 1, 1.3, 1.8, 2.5, 3.4, 4.4, 5.3, 6.2];
 const CLASS_WEIGHT = 0.3;
+
 const UNSEEN_COUNT = 0.2;
 const RESERVED_SHARE_FACTOR = 0.12;
 const LOWEST_BOUNDS_SHARE = 0.4;
@@ -28,6 +29,11 @@ const DETERMINED_NOUN_SHARE = 0.5;
 /** A verbal expression is matched in the infinitive only. */
 const INFINITIVE_SHARE = 0.3;
 const LITERAL_PHRASE_FREQUENCY = 3;
+const PREPOSED_ADJECTIVES = new Set(
+  'petit grand jeune vieux bon beau nouveau autre premier second dernier gros pauvre haut long'.split(
+    ' ',
+  ),
+);
 const GRAMMATICAL_LEMMAS = new Set(['être', 'avoir', 'pas', 'plus', 'bien', 'ne']);
 
 /**
@@ -62,7 +68,9 @@ function estimatePlausibility(entry: MergedEntry, morphology: Morphology): numbe
     return 80;
   const currentSenseCount = sumBy(listSenses(entry), (sense) => Number(!isMarginal(sense)));
   const richness = Math.min(1, (currentSenseCount + 0.2) / 6);
-  if (edited) return 3 + 2 * richness;
+  // A determiner before "petit" or "jeune" is no evidence of a noun, so the adjective is favoured.
+  if (edited)
+    return (partOfSpeech === 'adjective' && PREPOSED_ADJECTIVES.has(lemma) ? 30 : 3) + 2 * richness;
   const isAttested =
     morphology.findRecords(entry).length > 0 || morphology.findForms(entry).length > 0;
   return isAttested ? richness : richness / 8;
@@ -91,7 +99,7 @@ function estimateFrequency(
   morphology: Morphology,
 ): number {
   if (entry.kind === 'expression') return discountLiteralUses(entry, corpusFrequency);
-  const classes = morphology.findRecords(entry).map((record) => record.frequencyClass);
+  const classes = morphology.findRecords(entry).flatMap((record) => record.frequencyClass ?? []);
   const classFrequency = CLASS_FREQUENCIES[Math.max(...classes)] ?? corpusFrequency;
   return corpusFrequency + CLASS_WEIGHT * (classFrequency - corpusFrequency);
 }
@@ -124,7 +132,10 @@ export function rateEntries(
 
   return candidates.map(({ entry, forms, claim, plausibility }) => {
     // A function word outweighs its homograph, but not after a determiner: "le son", "l’or".
-    const reservedShare = entry.partOfSpeech === 'noun' ? plausibility * RESERVED_SHARE_FACTOR : 0;
+    const reservedShare =
+      entry.partOfSpeech === 'noun' && !PREPOSED_ADJECTIVES.has(entry.lemma)
+        ? plausibility * RESERVED_SHARE_FACTOR
+        : 0;
     const unseenCount = estimateUnseenCount(entry);
     const matchedShare =
       entry.kind === 'expression' && entry.partOfSpeech === 'verb' ? INFINITIVE_SHARE : 1;

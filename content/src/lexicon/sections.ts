@@ -25,5 +25,7 @@ export function createSection(
 
 /** Returns the senses in display order: the edited ones, then those of the sources. */
 export function listSenses(entry: Pick<MergedEntry, 'edited' | 'sections'>): LexiconSense[] {
-  return [...(entry.edited?.senses ?? []), ...entry.sections.flatMap((section) => section.senses)];
+  const senses: LexiconSense[] = [...(entry.edited?.senses ?? [])];
+  for (const section of entry.sections) senses.push(...section.senses);
+  return senses;
 }

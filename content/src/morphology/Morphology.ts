@@ -19,7 +19,7 @@ interface TaggedForm {
 
 export interface LemmaRecord {
   /** From 0 to 9, one step for each power of ten. */
-  frequencyClass: number;
+  frequencyClass: number | null;
   gender: Gender;
   hasAspiratedH: boolean;
   /** Grammalecte's verb code, such as "v1_it_q__a". */
@@ -101,8 +101,9 @@ export class Morphology {
   private readGrammalecteLemmas(filePath: string): void {
     for (const line of readLines(filePath)) {
       const [lemma = ''] = line.split(/[/\t]/, 1);
+      const classDigit = /fq:(\d)/.exec(line)?.[1];
       const record = {
-        frequencyClass: Number(/fq:(\d)/.exec(line)?.[1] ?? 0),
+        frequencyClass: classDigit === undefined ? null : Number(classDigit),
         gender: parseGender(line, 'is:mas', 'is:fem'),
         hasAspiratedH: line.includes('lx:pel'),
         verbCode: /po:(v\d\S+)/.exec(line)?.[1] ?? null,

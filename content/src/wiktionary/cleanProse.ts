@@ -30,7 +30,8 @@ const MARKUP_REPLACEMENTS: Replacement[] = [
 const SPACING_REPLACEMENTS: Replacement[] = [
   [/[\u00ad\u200b-\u200f\u2060\ufeff]|\(\s*\)/g, ''],
   [/[ \t]{2,}/g, ' '],
-  [/ +(?=[,)]|\.(?![.\w]))|(?<=\() +/g, ''],
+  [/ (?=[,)]|\.(?![.\w]))/g, ''],
+  [/\( /g, '('],
   [/([a-zé)»]\.)(?=[A-ZÉ][a-zé’'])/g, '$1 '],
   [/"([^"\n]+)"/g, '« $1 »'],
 ];
@@ -58,7 +59,7 @@ function cleanMarkup(text: string): string {
 
 /** Returns a capitalized, punctuated paragraph, or null when nothing presentable remains. */
 export function cleanParagraph(rawText: string): string | null {
-  const text = cleanMarkup(rawText.replace(/\s*\n[\s:#*]*/g, ' ')).replace(
+  const text = cleanMarkup(rawText.replace(/\n[\s:#*]*/g, ' ')).replace(
     LEADING_RESIDUE_PATTERN,
     '',
   );

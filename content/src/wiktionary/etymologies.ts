@@ -20,7 +20,8 @@ const MARKER_PATTERN = new RegExp(
   'i',
 );
 const NUMBERING_PATTERN = /^(?:\((?:[Ss]ens )?\d\)[\s:]*)+/;
-const UNUSABLE_PATTERN = /^(?:→|Voir |Et |Étymologie manquante|Composé de se et d[e’] ?\S+$)|:$/;
+const UNUSABLE_PATTERN =
+  /^(?:→|Voir |Et |Étymologie manquante|Composé de se et d[e’] ?\S+$)|:$|^\S+$/;
 
 interface Paragraph {
   text: string;

@@ -4,7 +4,7 @@ import compact from 'lodash/compact';
 import { cleanText, compactText } from '@lutrin/lexicon';
 import type { TextRange } from '@lutrin/lexicon';
 import { listFiles } from '../files';
-import type { Gender, HeadwordLinks, Reading, WordLink } from '../lexicon/types';
+import type { Gender, HeadwordLinks, LexiconSense, Reading, WordLink } from '../lexicon/types';
 import type { SourceName } from '../sources/types';
 import { cleanExample, cleanNote } from './cleanProse';
 import { selectEtymologies } from './etymologies';
@@ -89,17 +89,22 @@ function parseForms(
   };
 }
 
+function parseLinks(
+  source: SourceName,
+  links: RawLink[] = [],
+  senses?: (LexiconSense | null)[],
+): WordLink[] {
+  return links.map(([word, hint, labels]) => parseLink(source, { word, hint, labels }, senses));
+}
+
 function parseEntry(source: SourceName, entry: RawEntry): Reading[] {
-  function parseLinks(links: RawLink[] = [], senses?: Parameters<typeof parseLink>[2]): WordLink[] {
-    return links.map(([word, hint, labels]) => parseLink(source, { word, hint, labels }, senses));
-  }
   const links: HeadwordLinks = {
-    expressions: parseLinks(entry.loc),
-    proverbs: parseLinks(entry.prov),
-    derived: parseLinks(entry.der),
-    related: parseLinks(entry.rel),
-    hypernyms: parseLinks(entry.hyper),
-    hyponyms: parseLinks(entry.hypo),
+    expressions: parseLinks(source, entry.loc),
+    proverbs: parseLinks(source, entry.prov),
+    derived: parseLinks(source, entry.der),
+    related: parseLinks(source, entry.rel),
+    hypernyms: parseLinks(source, entry.hyper),
+    hyponyms: parseLinks(source, entry.hypo),
   };
   const etymologyGroups = entry.et ?? [];
   const readings: Reading[] = [];
@@ -134,8 +139,8 @@ function parseEntry(source: SourceName, entry: RawEntry): Reading[] {
           etymologyGroups.length > 1,
         ),
         attestation: raw.at && /\d|[IVX]+ᵉ/.test(raw.at) ? raw.at : null,
-        synonyms: parseLinks(raw.syn, senses),
-        antonyms: parseLinks(raw.ant, senses),
+        synonyms: parseLinks(source, raw.syn, senses),
+        antonyms: parseLinks(source, raw.ant, senses),
         paronyms: (raw.par ?? []).map(([word]) => cleanText(word)),
         notes: compact(raw.no?.map(cleanNote)),
       },

@@ -40,6 +40,10 @@ const ETYMOLOGY_LENGTH_LIMIT = 400;
 /** The footnotes that follow an etymology start with an arrow or a repeated call. */
 const FOOTNOTES_PATTERN = /\s*(?:↑|(?<=\.) \^\(\[\d+\]\) ?:).*/s;
 
+function formatHeadwordKey(lemma: string, category: string): string {
+  return `${lemma}|${category}`;
+}
+
 function restoreEtymology(rawText: string): string {
   const text = rawText.replace(FOOTNOTES_PATTERN, '');
   return text.length >= ETYMOLOGY_LENGTH_LIMIT ? dropTruncatedSentence(text) : text;
@@ -51,14 +55,16 @@ function parseLinks(links: RawLink[] = [], senses: (LexiconSense | null)[]): Wor
   );
 }
 
-function parseEntry(entry: RawEntry): Reading[] {
+function parseEntry(entry: RawEntry, knownHeadwords: Set<string>): Reading[] {
   const readings: Reading[] = [];
   for (const raw of entry.entries) {
     const parsed = parseHeadword(entry.w, raw.p, GENDERS[raw.gen ?? ''] ?? null);
     if (!parsed) continue;
     const { category, ...headword } = parsed;
+    // Only the links of a repeated reading are kept, and cleaning its prose is slow.
+    const isNew = !knownHeadwords.has(formatHeadwordKey(headword.lemma, category));
     const senses = raw.senses.map(({ g, e, t }) =>
-      parseSense(g, translateTags(t), 0, e ? cleanExample(e) : []),
+      parseSense(g, translateTags(t), 0, e && isNew ? cleanExample(e) : []),
     );
     // The source repeats the first homonym's etymology on the others.
     const isFirstHomonym = !readings.some((other) => other.partOfSpeech === headword.partOfSpeech);
@@ -73,7 +79,7 @@ function parseEntry(entry: RawEntry): Reading[] {
       section: {
         ...createSection('synonyma', category, compact(senses)),
         etymologies:
-          raw.et && isFirstHomonym
+          raw.et && isNew && isFirstHomonym
             ? selectEtymologies([restoreEtymology(raw.et)], headword.partOfSpeech, 1, false)
             : [],
         synonyms: parseLinks(raw.syn, senses),
@@ -84,12 +90,15 @@ function parseEntry(entry: RawEntry): Reading[] {
   return readings;
 }
 
-export function readSynonyma(directory: string): Reading[] {
+export function readSynonyma(directory: string, earlierReadings: Reading[]): Reading[] {
+  const knownHeadwords = new Set(
+    earlierReadings.map(({ lemma, section }) => formatHeadwordKey(lemma, section.category)),
+  );
   return listFiles(path.join(directory, 'data/entries'), '.json.gz').flatMap((filePath) => {
     const shard = JSON.parse(gunzipSync(fs.readFileSync(filePath)).toString()) as Record<
       string,
       RawEntry
     >;
-    return Object.values(shard).flatMap(parseEntry);
+    return Object.values(shard).flatMap((entry) => parseEntry(entry, knownHeadwords));
   });
 }

@@ -10,13 +10,18 @@ import { readSynonyma } from './readSynonyma';
 const OFFENSIVE_DEFINITION_PATTERN =
   /^(?:Insulte|Injure) (?:à|adressée|envers|désignant|visant|pour|raciste|homophobe|sexiste)|^(?:Terme|Appellation|Surnom|Nom|Désignation|Sobriquet)[^.]{0,25} (?:injurieu|raciste|insultant|antisémite|homophobe|d’injure)/;
 
+function hasSenses({ section }: Reading): boolean {
+  return section.senses.length > 0;
+}
+
 /** Returns the readings of the three Wiktionnaire extracts, the most detailed source first. */
 export function readWiktionary(sources: SourceDirectories): Reading[] {
-  const readings = [
+  const detailedReadings = [
     ...(sources['mot-juste'] ? readMotJuste('mot-juste', sources['mot-juste']) : []),
     ...(sources['langue-verte'] ? readMotJuste('langue-verte', sources['langue-verte']) : []),
-    ...(sources.synonyma ? readSynonyma(sources.synonyma) : []),
-  ].filter(({ section }) => section.senses.length > 0);
+  ].filter(hasSenses);
+  const otherReadings = sources.synonyma ? readSynonyma(sources.synonyma, detailedReadings) : [];
+  const readings = detailedReadings.concat(otherReadings.filter(hasSenses));
 
   const cleanLabels = createLabelCleaner(new Set(readings.map(({ lemma }) => lemma)));
   for (const reading of readings) {
@@ -32,8 +37,8 @@ export function readWiktionary(sources: SourceDirectories): Reading[] {
       reading.partOfSpeech = 'proverb';
       section.category = formatCategory(reading);
     }
-    for (const link of [section.synonyms, section.antonyms, ...Object.values(links ?? {})].flat()) {
-      link.labels = cleanLabels(link.labels);
+    for (const list of [section.synonyms, section.antonyms, ...Object.values(links ?? {})]) {
+      for (const link of list) link.labels = cleanLabels(link.labels);
     }
   }
   return readings;
