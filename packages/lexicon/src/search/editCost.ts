@@ -1,23 +1,34 @@
 /** The cost of each error, as the orders of magnitude by which it makes a correction less likely. */
 export const ERROR_COSTS = {
-  omission: 2.2,
+  omission: 1.8,
   omittedDouble: 1.2,
-  omittedSilentEnding: 1.8,
   insertion: 3.6,
   insertedDouble: 2,
   insertedNeighborKey: 3,
   insertedSilentEnding: 2.2,
-  substitution: 4.2,
+  substitution: 3.8,
   neighborKey: 3.2,
-  otherVowel: 3.2,
   similarSound: 2.5,
   transposition: 2.2,
   wrongInitial: 0.8,
 };
 
 const AZERTY_ROWS = ['azertyuiop', 'qsdfghjklm', 'wxcvbn'];
-const SIMILAR_SOUNDS = ['ae', 'iy', 'ie', 'csz', 'ckq', 'sx', 'st', 'gj', 'mn', 'dt', 'fv', 'vw'];
-const VOWELS = 'aeiouy';
+const SIMILAR_SOUNDS = [
+  'ae',
+  'iy',
+  'ie',
+  'ou',
+  'csz',
+  'ckq',
+  'sx',
+  'st',
+  'gj',
+  'mn',
+  'dt',
+  'fv',
+  'vw',
+];
 const SILENT_ENDINGS = 'estx';
 
 /** Returns each ordered pair of letters that share a group, as a string of two letters. */
@@ -38,14 +49,12 @@ const NEIGHBOR_KEY_PAIRS = listPairs(
   ),
 );
 const SIMILAR_SOUND_PAIRS = listPairs(SIMILAR_SOUNDS);
-const VOWEL_PAIRS = listPairs([VOWELS]);
 
 function getSubstitutionCost(typedLetter: string, letter: string): number {
   if (typedLetter === letter) return 0;
   const pair = typedLetter + letter;
   if (SIMILAR_SOUND_PAIRS.has(pair)) return ERROR_COSTS.similarSound;
-  if (NEIGHBOR_KEY_PAIRS.has(pair)) return ERROR_COSTS.neighborKey;
-  return VOWEL_PAIRS.has(pair) ? ERROR_COSTS.otherVowel : ERROR_COSTS.substitution;
+  return NEIGHBOR_KEY_PAIRS.has(pair) ? ERROR_COSTS.neighborKey : ERROR_COSTS.substitution;
 }
 
 function isDoubled(text: string, index: number): boolean {
@@ -57,8 +66,7 @@ function isSilentEnding(text: string, index: number): boolean {
 }
 
 function getOmissionCost(word: string, index: number): number {
-  if (isDoubled(word, index)) return ERROR_COSTS.omittedDouble;
-  return isSilentEnding(word, index) ? ERROR_COSTS.omittedSilentEnding : ERROR_COSTS.omission;
+  return isDoubled(word, index) ? ERROR_COSTS.omittedDouble : ERROR_COSTS.omission;
 }
 
 function getInsertionCost(typed: string, index: number): number {

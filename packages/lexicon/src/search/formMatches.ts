@@ -10,7 +10,6 @@ export interface FormMatch<Row extends EntryRow = EntryRow> {
   form: string;
   normalized: string;
   frequency: number;
-  entryFrequency: number;
 }
 
 /** The fields of a `FormMatch`, for the `forms` row `f` and the `entries` row `e`. */
@@ -22,7 +21,6 @@ export function getFormMatchFields(entryFields = getEntryRowFields('e')): Record
     form: 'f.form',
     normalized: 'f.normalized',
     frequency: 'f.frequency',
-    entryFrequency: 'e.frequency',
   };
 }
 

@@ -1,4 +1,7 @@
-/** The indexes that the build precomputes for search. The FTS5 tables store no text. */
+/** Rowids only. The ascii tokenizer never splits a term, which `detail = none` would reject. */
+const FULL_TEXT_OPTIONS = "content = '', columnsize = 0, detail = none, tokenize = ascii";
+
+/** The indexes that the build precomputes for search. */
 export const SEARCH_SCHEMA = `
 -- The forms that hold a space, a hyphen or an apostrophe, by their letters alone.
 CREATE TABLE compound_forms (
@@ -8,10 +11,10 @@ CREATE TABLE compound_forms (
 ) WITHOUT ROWID;
 
 -- The pattern keys of each lemma. The rowid is the entry's key.
-CREATE VIRTUAL TABLE wildcard_index USING fts5 (keys, content = '', columnsize = 0, detail = none);
+CREATE VIRTUAL TABLE wildcard_index USING fts5 (keys, ${FULL_TEXT_OPTIONS});
 
 -- The words of each multiword or hyphenated lemma. The rowid is the entry's key.
-CREATE VIRTUAL TABLE expression_index USING fts5 (words, content = '', columnsize = 0, detail = none);
+CREATE VIRTUAL TABLE expression_index USING fts5 (words, ${FULL_TEXT_OPTIONS});
 
 -- The normalized forms that can be suggested.
 CREATE TABLE suggestion_words (
@@ -22,11 +25,11 @@ CREATE TABLE suggestion_words (
 );
 
 -- The deletion keys and the phonetic key of each row of suggestion_words.
-CREATE VIRTUAL TABLE suggestion_index USING fts5 (keys, content = '', columnsize = 0, detail = none);
+CREATE VIRTUAL TABLE suggestion_index USING fts5 (keys, ${FULL_TEXT_OPTIONS});
 
 -- The senses that search by meaning can return, best first.
 CREATE TABLE meaning_senses (key INTEGER PRIMARY KEY, sense_key INTEGER NOT NULL REFERENCES senses);
 
 -- The terms of each row of meaning_senses.
-CREATE VIRTUAL TABLE meaning_index USING fts5 (terms, content = '', columnsize = 0, detail = none);
+CREATE VIRTUAL TABLE meaning_index USING fts5 (terms, ${FULL_TEXT_OPTIONS});
 `;

@@ -20,9 +20,7 @@ const ACCENTED_LETTER_PATTERN = /[àâäçéèêëîïôöùûüÿ]/g;
 
 export const SUGGESTION_WEIGHTS = {
   frequency: 0.7,
-  /** The share of the entry's frequency, which is surer than that of one form. */
-  entryShare: 0.3,
-  homophoneBase: 1.2,
+  homophoneBase: 1.5,
   homophoneEditShare: 0.3,
   extraAccent: 0.8,
   missingAccent: 0.3,
@@ -97,11 +95,10 @@ export async function suggestEntries(database: SqlDatabase, query: WordQuery): P
   const costs = shortlistCandidates(typed, await findSuggestionCandidates(database, query.text));
   if (costs.size === 0) return [];
   const matches = await findFormMatches(database, [typed, ...costs.keys()]);
-  const { frequency: frequencyWeight, entryShare } = SUGGESTION_WEIGHTS;
   const ranked = sortByScore(
     excludeExactMatches(matches, typed).filter(({ isOffensive }) => !isOffensive),
     (match) =>
-      frequencyWeight * (entryShare * match.entryFrequency + (1 - entryShare) * match.frequency) -
+      SUGGESTION_WEIGHTS.frequency * match.frequency -
       (costs.get(match.normalized) ?? 0) -
       getFormCost(match, query),
   );

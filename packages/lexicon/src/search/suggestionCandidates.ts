@@ -66,7 +66,7 @@ export async function findSuggestionCandidates(
     mask,
     typed.length,
     getDeletionKeys(typed).join(' OR '),
-    `"${getPhoneticIndexKey(text)}"`,
+    getPhoneticIndexKey(text),
   ]);
   return candidates ?? [];
 }
