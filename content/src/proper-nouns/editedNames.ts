@@ -1,11 +1,13 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { cleanText } from '@lutrin/lexicon';
 import { readYamlLists } from '../edited/readYamlLists';
 import type { ProperNoun } from '../lexicon/types';
 import { createProperNoun } from './createProperNoun';
+import { listShortNames } from './people/names';
 
 const COMMON_FREQUENCY = 3.2;
-const OTHER_FREQUENCY = 2.6;
+const OTHER_FREQUENCY = 2.2;
 
 const textSchema = z.string().trim().min(1);
 const nameSchema = z.strictObject({
@@ -32,6 +34,12 @@ export function listEditedNames(textDirectory: string): ProperNoun[] {
     createProperNoun({
       ...name,
       source: 'lutrin',
+      forms: [
+        ...(name.kind === 'person'
+          ? listShortNames(cleanText(name.lemma), name.definition, false)
+          : []),
+        ...(name.forms ?? []),
+      ],
       frequency: name.isCommon ? COMMON_FREQUENCY : OTHER_FREQUENCY,
       geoPlace:
         name.kind === 'person'

@@ -1,8 +1,54 @@
+import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
+import round from 'lodash/round';
+import uniqBy from 'lodash/uniqBy';
+import { cleanText } from '@lutrin/lexicon';
 import type { ProperNoun } from '../lexicon/types';
 import type { ProperNounInputs } from '../pipeline/types';
-import { listCountries } from './countries';
 import { listEditedNames } from './editedNames';
+import { listPeople } from './people/listPeople';
+import { listPlaces } from './places/listPlaces';
+import { mergeWiktionaryNames } from './wiktionaryNames';
 
-export function listProperNouns({ sources, textDirectory }: ProperNounInputs): ProperNoun[] {
-  return [...listEditedNames(textDirectory), ...listCountries(sources)];
+/** The novels of the corpora overstate place names. */
+const CORPUS_DISCOUNT = 0.7;
+
+function getIdentityKey({ lemma, qualifier }: ProperNoun): string {
+  return `${lemma}|${qualifier ?? ''}`;
+}
+
+/** The best-known bearer of a name takes its corpus frequency and Wikipédia's unqualified title. */
+function rankHomonyms(
+  homonyms: ProperNoun[],
+  getCorpusFrequency: ProperNounInputs['getCorpusFrequency'],
+): ProperNoun[] {
+  return orderBy(homonyms, 'frequency', 'desc').map((name, index, ranked) => {
+    const { lemma, kind, qualifier, encyclopediaTitle } = name;
+    if (index === 0 && name.isCommon && kind !== 'person') {
+      const corpusFrequency = round(getCorpusFrequency(lemma) - CORPUS_DISCOUNT, 2);
+      return { ...name, frequency: Math.max(name.frequency, corpusFrequency) };
+    }
+    const isAmbiguous = ranked
+      .slice(0, index)
+      .some((other) => other.kind === kind || other.encyclopediaTitle === encyclopediaTitle);
+    if (!isAmbiguous || !qualifier || cleanText(encyclopediaTitle ?? '') !== lemma) return name;
+    const suffix = qualifier.replace(/,.*/, '').replaceAll('’', "'");
+    return { ...name, encyclopediaTitle: `${encyclopediaTitle} (${suffix})` };
+  });
+}
+
+export function listProperNouns(inputs: ProperNounInputs): ProperNoun[] {
+  const { sources, textDirectory, getCorpusFrequency } = inputs;
+  const editedNames = listEditedNames(textDirectory);
+  const editedKeys = new Set(editedNames.map(getIdentityKey));
+  const peopleDirectory = sources['wikidata-people'];
+  // Two edited names with one identity are both kept, so that the build fails on their ids.
+  const generatedNames = uniqBy(
+    [...listPlaces(sources), ...(peopleDirectory ? listPeople(peopleDirectory) : [])],
+    getIdentityKey,
+  ).filter((name) => !editedKeys.has(getIdentityKey(name)));
+  const names = Object.values(groupBy([...editedNames, ...generatedNames], 'lemma')).flatMap(
+    (homonyms) => rankHomonyms(homonyms, getCorpusFrequency),
+  );
+  return [...names, ...mergeWiktionaryNames(names, inputs)];
 }

@@ -1,9 +1,9 @@
 import clamp from 'lodash/clamp';
-import type { ProperNoun } from '../lexicon/types';
-import type { SourceDirectories } from '../sources/types';
-import { createProperNoun } from './createProperNoun';
-import { removeArticle } from './grammar';
-import { readJson, readTable } from './readData';
+import type { ProperNoun } from '../../lexicon/types';
+import type { SourceDirectories } from '../../sources/types';
+import { createProperNoun } from '../createProperNoun';
+import { removeArticle } from '../grammar';
+import { readJson, readTable } from '../readData';
 
 export interface CountryNames {
   /** With its article. */
@@ -73,6 +73,7 @@ function convertCountry(country: WorldCountry, names: CountryNames): ProperNoun 
     source: 'world-countries',
     lemma: removeArticle(names.name),
     kind: isState ? 'country' : 'region',
+    qualifier: isState ? 'pays' : 'territoire',
     definition: `${isState ? 'Pays' : 'Territoire'} ${location}${status}.${capital}`,
     frequency: isState ? COUNTRY_FREQUENCY : TERRITORY_FREQUENCY,
     forms: names.forms,
