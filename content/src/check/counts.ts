@@ -45,6 +45,8 @@ export const COUNT_DEFINITIONS = {
   guides: countDistinct('guide', 'guide_nodes WHERE is_article', 11),
   guideArticles: countRows('guide_nodes WHERE is_article', 750),
   editedEntries: countDistinct('entry_key', 'senses WHERE section = 0', 2_000),
+  indexKeywords: countDistinct('normalized', 'index_keywords', 2_500),
+  gameQuestions: countRows('game_questions', 3_000),
   senses: countRows('senses', null),
   forms: countRows('forms', null),
 } satisfies Record<string, CountDefinition>;

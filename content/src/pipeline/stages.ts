@@ -1,4 +1,5 @@
 import { writeCooccurrences } from '../cooccurrences/writeCooccurrences';
+import { writeDiscoveries } from '../discoveries/writeDiscoveries';
 import { writeDefinitions } from '../entries/writeDefinitions';
 import { writeEntries } from '../entries/writeEntries';
 import { writeEtymologies } from '../entries/writeEtymologies';
@@ -22,6 +23,7 @@ export const STAGES: Stage[] = [
   { name: 'cooccurrences', run: writeCooccurrences },
   { name: 'usage-notes', run: writeUsageNotes },
   { name: 'search', run: writeSearchIndexes },
+  { name: 'discoveries', run: writeDiscoveries },
 ];
 
 /** Returns the stages named in `names`, and `entries`, which every table refers to. */

@@ -1,4 +1,5 @@
 import type { Handler } from './defineHandler';
+import { handleCreateGame, handleDrawEntries } from './discoveryHandlers';
 import { handleConjugateVerb, handleGetEntry, handleGetStats } from './entryHandlers';
 import { handleListGuideArticles, handleSearchGuides } from './guideHandlers';
 import { handleLookupToken, handleSearch } from './searchHandlers';
@@ -11,5 +12,7 @@ export const HANDLERS: Record<string, Handler> = {
   conjugateVerb: handleConjugateVerb,
   listGuideArticles: handleListGuideArticles,
   searchGuides: handleSearchGuides,
+  drawEntries: handleDrawEntries,
+  createGame: handleCreateGame,
   getStats: handleGetStats,
 };

@@ -1,5 +1,6 @@
 export * from './conjugation';
 export * from './content';
+export * from './discoveries';
 export * from './entries';
 export * from './guides';
 export * from './search';

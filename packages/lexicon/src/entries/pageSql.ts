@@ -5,6 +5,13 @@ import { ANAGRAM_ROWS, FAMILY_ROWS } from './entrySql';
 const HIGHLIGHT = `json(CASE WHEN highlight_start IS NOT NULL
   THEN json_array(highlight_start, highlight_end) END)`;
 
+/** The fields of an `Example`, for the `examples` row `x` joined with `sentences`. */
+export const SENSE_EXAMPLE_FIELDS = {
+  text: 'text',
+  highlight: HIGHLIGHT,
+  author: '(SELECT author FROM citations WHERE key = x.citation_key)',
+};
+
 const CATEGORIZED_WORD = { id: 't.id', lemma: 't.lemma', category: 't.category' };
 
 function selectSourceTitles(...rowSets: string[]): string {
@@ -58,11 +65,7 @@ export const PAGE_FIELDS: Record<DictionaryName, Record<string, string>> = {
         labels: "json(coalesce(s.labels, '[]'))",
         isOffensive: "json(iif(s.is_offensive, 'true', 'false'))",
         examples: selectJsonArray(
-          {
-            text: 'text',
-            highlight: HIGHLIGHT,
-            author: '(SELECT author FROM citations WHERE key = x.citation_key)',
-          },
+          SENSE_EXAMPLE_FIELDS,
           'examples x JOIN sentences ON sentences.key = x.sentence_key WHERE x.sense_key = s.key',
           'x.position',
         ),

@@ -1,0 +1,3 @@
+export * from './discoveries';
+export * from './game';
+export * from './schema';
