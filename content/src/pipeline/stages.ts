@@ -3,6 +3,8 @@ import { writeDiscoveries } from '../discoveries/writeDiscoveries';
 import { writeDefinitions } from '../entries/writeDefinitions';
 import { writeEntries } from '../entries/writeEntries';
 import { writeEtymologies } from '../entries/writeEtymologies';
+import { writeExpressions } from '../expressions/writeExpressions';
+import { writeFamilies } from '../families/writeFamilies';
 import { writeUsageNotes } from '../usage-notes/writeUsageNotes';
 import { listProperNouns } from '../proper-nouns/listProperNouns';
 import { writeQuotations } from '../quotations/writeQuotations';
@@ -18,6 +20,8 @@ export const STAGES: Stage[] = [
   { name: 'entries', run: writeEntries },
   { name: 'definitions', run: writeDefinitions },
   { name: 'etymologies', run: writeEtymologies },
+  { name: 'expressions', run: writeExpressions },
+  { name: 'families', run: writeFamilies },
   { name: 'timelines', run: writeTimelines },
   { name: 'quotations', run: writeQuotations },
   { name: 'cooccurrences', run: writeCooccurrences },

@@ -1,0 +1,31 @@
+import type { StageContext } from '../pipeline/types';
+import { DerivationFinder } from './DerivationFinder';
+import { FamilyForest } from './FamilyForest';
+import { readMorphyNet } from './readMorphyNet';
+
+export function writeFamilies({ lexicon, writer, sources }: StageContext): void {
+  const finder = new DerivationFinder(lexicon);
+  const forest = new FamilyForest();
+  // The first derivation of a word wins, so the most reliable evidence comes first.
+  const derivations = [
+    ...finder.listConversions(),
+    ...finder.listStatedDerivations(),
+    ...finder.listMorphyNetDerivations(sources.morphynet ? readMorphyNet(sources.morphynet) : []),
+    ...finder.listDefinedDerivations(),
+    ...finder.listListedDerivations(),
+    ...finder.listLearnedDerivations(),
+  ];
+  for (const derivation of derivations) forest.addDerivation(derivation);
+  for (const members of forest.listFamilies()) {
+    for (const [position, { entry, parent, depth, source }] of members.entries()) {
+      writer.insertRow('family_members', {
+        entry_key: entry.key,
+        family_key: members[0]?.entry.key ?? entry.key,
+        parent_key: parent?.key ?? null,
+        position,
+        depth,
+        source_key: writer.getSourceKey(source),
+      });
+    }
+  }
+}

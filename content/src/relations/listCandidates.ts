@@ -1,0 +1,86 @@
+import sortBy from 'lodash/sortBy';
+import type { LexiconSense, Section, WordLink } from '../lexicon/types';
+import { findDesignatedSense } from './assignSenses';
+import { EVIDENCE } from './LinkGraph';
+import type { Link, LinkGraph } from './LinkGraph';
+import type { LinkLabeler } from './LinkLabeler';
+import { getMainRegister, hasSlurSense, isGroupName, isOffensiveRegister } from './registers';
+import type { Term } from './TermIndex';
+import type { RelatedWord, SenseRelation, Vocabulary } from './types';
+
+const MAXIMUM_CANDIDATE_COUNT = 60;
+const FREQUENCY_WEIGHT = 0.8;
+const MARKED_WORD_PENALTY = 2;
+/** Zipf scale. An obscure word is offered only under another uncommon word. */
+const OBSCURE_FREQUENCY = 1.6;
+const FAMILIAR_FREQUENCY = 3.5;
+const STANDARD_LABELS = [null, 'litt.', 'sout.', 'fam.'];
+
+export interface RelationGraphs extends Record<SenseRelation, LinkGraph> {
+  vocabulary: Vocabulary;
+  labeler: LinkLabeler;
+}
+
+export interface Candidate extends RelatedWord {
+  /** The sense of the headword for which a source gives the word. */
+  designatedSense: LexiconSense | undefined;
+}
+
+function indexSourceLinks(origin: Term, relation: SenseRelation): Map<string, [WordLink, Section]> {
+  return new Map(
+    origin.entry.sections
+      .flatMap((section) =>
+        section[relation].map((link): [string, [WordLink, Section]] => [
+          link.word,
+          [link, section],
+        ]),
+      )
+      .reverse(),
+  );
+}
+
+/** A slur is offered only under another slur, and a neutral word never leads to a slur's target. */
+function isSlurLink(origin: Term, word: RelatedWord, labeler: LinkLabeler): boolean {
+  if (getMainRegister(origin.entry) === 'injur.') return false;
+  if (word.label === 'injur.') return true;
+  if (isGroupName(origin.entry)) return word.label !== null || hasSlurSense(word.term.entry);
+  return isGroupName(word.term.entry) && labeler.getLabel(word.term, origin) === 'injur.';
+}
+
+function isWorthShowing(origin: Term, { term, label }: RelatedWord, link: Link): boolean {
+  const isObscure = term.entry.frequency < OBSCURE_FREQUENCY && !STANDARD_LABELS.includes(label);
+  if (link.evidence === 0 && isOffensiveRegister(label)) return origin.entry.isOffensive;
+  if (origin.entry.frequency < FAMILIAR_FREQUENCY) return true;
+  // Wiktionnaire glosses much slang with a common word, which does not list it in return.
+  const isOnlyGloss = link.evidence === EVIDENCE.definition;
+  return !isObscure && !(isOnlyGloss && !STANDARD_LABELS.includes(label));
+}
+
+/** Returns the words that `relation` links to `origin`, closest first. */
+export function listCandidates(
+  origin: Term,
+  relation: SenseRelation,
+  graphs: RelationGraphs,
+): Candidate[] {
+  const { vocabulary, labeler } = graphs;
+  const sourceLinks = indexSourceLinks(origin, relation);
+  const scoredCandidates = [...graphs[relation].getLinks(origin)].flatMap(([term, link]) => {
+    const sourceLink = sourceLinks.get(term.text);
+    const label = labeler.getLabel(origin, term, sourceLink?.[0]);
+    const candidate = {
+      term,
+      text: term.text,
+      label,
+      source: link.source,
+      designatedSense: sourceLink && findDesignatedSense(...sourceLink, vocabulary),
+    };
+    if (isSlurLink(origin, candidate, labeler) || !isWorthShowing(origin, candidate, link))
+      return [];
+    const penalty = STANDARD_LABELS.includes(label) ? Number(label !== null) : MARKED_WORD_PENALTY;
+    const frequency = Math.min(term.entry.frequency, FAMILIAR_FREQUENCY);
+    return { candidate, score: link.score + frequency * FREQUENCY_WEIGHT - penalty };
+  });
+  return sortBy(scoredCandidates, ({ score }) => -score)
+    .slice(0, MAXIMUM_CANDIDATE_COUNT)
+    .map(({ candidate }) => candidate);
+}
