@@ -44,6 +44,23 @@ export class AppDriver {
     });
   }
 
+  async queryContent<Row>(sql: string, parameters: (string | number)[]): Promise<Row[]> {
+    const data = { method: 'getAll', sql, parameters };
+    return (await this.page.request.post(`${this.previewUrl}/databases/content`, { data })).json();
+  }
+
+  /** Shrinks the page by what a keyboard hides above the tab bar, since the browser shows none. */
+  async reserveKeyboardSpace(): Promise<void> {
+    const { width, height } = this.page.viewportSize() ?? { width: 0, height: 0 };
+    const keyboardHeight = width > height ? 0.3 * height : Math.min(300, 0.32 * height);
+    await this.page
+      .locator('#root')
+      .evaluate(
+        (root, maxHeight) => (root.style.maxHeight = `${maxHeight}px`),
+        height - keyboardHeight,
+      );
+  }
+
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
   }

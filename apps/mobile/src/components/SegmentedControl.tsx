@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { borderWidths, createStyles, radii, sizes, spacing } from '../theme';
+import { borderWidths, createStyles, radii, sizes, spacing, useLayout } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** With larger text, each segment takes the width of its label and the row may wrap. */
+const MAX_EQUAL_WIDTH_SCALE = 1.15;
 
 export interface Option<Value> {
   value: Value;
@@ -28,6 +31,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { fontScale } = useLayout();
   return (
     <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={[styles.root, style]}>
       <View style={styles.track} />
@@ -43,7 +47,7 @@ export function SegmentedControl<Value extends string | number>({
               option.count === undefined ? option.label : `${option.label}, ${option.count}`
             }
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, fontScale <= MAX_EQUAL_WIDTH_SCALE && styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText variant="control" color={color} isCentered style={styles.label}>
@@ -78,6 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   target: { flexGrow: 1, paddingVertical: 2 * TRACK_INSET },
+  equalTarget: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -5,11 +5,19 @@ import { AppText } from './AppText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
+  /** The label then only names the field for a screen reader. */
+  isLabelHidden?: boolean;
   error?: string;
 }
 
 /** A single-line field without autocorrection, with its label above and its error below. */
-export function TextField({ label, error, style, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -19,9 +27,11 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
 
   return (
     <View style={styles.root}>
-      <AppText aria-hidden variant="control" color="textSecondary">
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="control" color="textSecondary">
+          {label}
+        </AppText>
+      )}
       <TextInput
         accessibilityLabel={label}
         autoCapitalize="none"

@@ -13,6 +13,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Compass from 'lucide-react-native/icons/compass';
+import Dices from 'lucide-react-native/icons/dices';
 import Equal from 'lucide-react-native/icons/equal';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Feather from 'lucide-react-native/icons/feather';
@@ -23,6 +24,7 @@ import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import LibraryBig from 'lucide-react-native/icons/library-big';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Link from 'lucide-react-native/icons/link';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -46,10 +48,13 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import Star from 'lucide-react-native/icons/star';
+import Sun from 'lucide-react-native/icons/sun';
 import Table2 from 'lucide-react-native/icons/table-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Trophy from 'lucide-react-native/icons/trophy';
 import Type from 'lucide-react-native/icons/type';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import WholeWord from 'lucide-react-native/icons/whole-word';
@@ -84,6 +89,7 @@ export const ICONS = {
   family: Network,
   grammar: Puzzle,
   guides: LibraryBig,
+  hint: Lightbulb,
   history: History,
   index: ArrowDownAZ,
   info: Info,
@@ -93,6 +99,7 @@ export const ICONS = {
   map: MapPin,
   next: ChevronRight,
   offline: WifiOff,
+  play: Dices,
   privacy: ShieldCheck,
   punctuation: Pilcrow,
   question: MessageCircleQuestionMark,
@@ -110,10 +117,13 @@ export const ICONS = {
   star: Star,
   storage: HardDrive,
   style: Feather,
+  sun: Sun,
   sync: RefreshCw,
   synonyms: Equal,
   syntax: Workflow,
+  trophy: Trophy,
   typography: Type,
+  undo: Undo2,
   vocabulary: WholeWord,
   warning: TriangleAlert,
 };

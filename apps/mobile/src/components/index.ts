@@ -34,3 +34,4 @@ export * from './VirtualList';
 export * from './WordRow';
 export type { IconName } from './icons';
 export * from './useOpenExternalUrl';
+export * from './useShareText';

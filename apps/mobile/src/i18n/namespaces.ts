@@ -1,9 +1,11 @@
 export { default as common } from './fr/common.json';
 export { default as conjugation } from './fr/conjugation.json';
 export { default as dictionary } from './fr/dictionary.json';
+export { default as discoveries } from './fr/discoveries.json';
 export { default as encyclopedia } from './fr/encyclopedia.json';
 export { default as favorites } from './fr/favorites.json';
 export { default as history } from './fr/history.json';
+export { default as game } from './fr/game.json';
 export { default as guides } from './fr/guides.json';
 export { default as launch } from './fr/launch.json';
 export { default as lookup } from './fr/lookup.json';

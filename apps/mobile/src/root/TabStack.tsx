@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { DictionaryScreen, SourcesScreen } from '../features/dictionary';
+import { DiscoveriesScreen } from '../features/discoveries';
 import { EncyclopediaScreen } from '../features/encyclopedia';
 import { FavoritesScreen } from '../features/favorites';
 import { HistoryScreen } from '../features/history';
+import { GameScreen } from '../features/game';
 import { ArticleScreen, GuideIndexScreen, GuidesScreen } from '../features/guides';
 import { LookupHost } from '../features/lookup';
 import { MapScreen } from '../features/map';
@@ -40,6 +42,8 @@ export function TabStack({ rootName }: { rootName: keyof StackParamList }): Reac
       <Stack.Screen name="Guides" component={GuidesScreen} />
       <Stack.Screen name="GuideIndex" component={GuideIndexScreen} />
       <Stack.Screen name="Article" component={ArticleScreen} />
+      <Stack.Screen name="Discoveries" component={DiscoveriesScreen} />
+      <Stack.Screen name="Game" component={GameScreen} />
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Favorites" component={FavoritesScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />

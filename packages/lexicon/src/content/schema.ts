@@ -202,4 +202,7 @@ CREATE TABLE entry_articles (
 ) WITHOUT ROWID;
 `;
 
+/** The `section` of the senses and the etymology that were written for Lutrin. */
+export const EDITED_SECTION = 0;
+
 export const RELATION_TYPES = { synonyms: 1, antonyms: 2, analogies: 3 } as const;

@@ -33,7 +33,7 @@ export function ConjugationControls({
     return name !== 'hasPrecedingObject' || controls.hasPrecedingObject;
   });
   const activeLabels = [
-    ...(controls.agreement ? [`${t(options.gender)} ${t(options.number)}`] : []),
+    ...(controls.agreement ? [`${t(options.gender)} ${t(options.number).toLowerCase()}`] : []),
     ...(controls.auxiliary ? [options.auxiliary] : []),
     ...switchNames.filter((name) => options[name]).map((name) => t(`short.${name}`)),
   ];

@@ -13,6 +13,7 @@ import {
   WordRow,
 } from '../../components';
 import { createStyles, spacing } from '../../theme';
+import { formatAlternative } from './formatAlternative';
 import { LookupCard, type LookupActions } from './LookupCard';
 import { useOpenLookup, type LookupTarget } from './lookupContext';
 import { useLookupQuery } from './useLookupQuery';
@@ -54,9 +55,9 @@ function Candidates({ firstEntry, entries, ...actions }: CandidatesProps): React
       {entries.length > 1 && (
         <ChipStrip
           accessibilityLabel={t('candidates')}
-          options={entries.map(({ id, lemma, category, qualifier }) => ({
-            value: id,
-            label: `${lemma}, ${qualifier ?? category}`,
+          options={entries.map((candidate) => ({
+            value: candidate.id,
+            label: formatAlternative(candidate, firstEntry.lemma),
           }))}
           value={entry.id}
           onChange={(id) => setSelectedEntry(entries.find((candidate) => candidate.id === id))}

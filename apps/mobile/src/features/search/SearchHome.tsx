@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Column, SectionLabel, WordRow } from '../../components';
 import { createStyles, spacing } from '../../theme';
+import { WordOfTheDay } from '../discoveries';
 import { useRecentEntries } from '../history';
 import { setQuery } from './searchSlice';
 
@@ -27,6 +28,7 @@ export const SearchHome = memo(function SearchHome({ onSelect }: SearchHomeProps
       contentContainerStyle={styles.content}
     >
       <Column>
+        <WordOfTheDay onSelect={onSelect} style={styles.wordOfTheDay} />
         {entries.length > 0 && <SectionLabel title={t('recent')} />}
         {entries.map((entry) => (
           <WordRow
@@ -39,7 +41,6 @@ export const SearchHome = memo(function SearchHome({ onSelect }: SearchHomeProps
         ))}
         {!isPending && entries.length === 0 && (
           <>
-            {' '}
             <SectionLabel title={t('tipsTitle')} />
             {TIP_NAMES.map((name) => (
               <WordRow
@@ -56,4 +57,7 @@ export const SearchHome = memo(function SearchHome({ onSelect }: SearchHomeProps
   );
 });
 
-const useStyles = createStyles(() => ({ content: { paddingBottom: spacing.xxl } }));
+const useStyles = createStyles(() => ({
+  content: { paddingBottom: spacing.xxl },
+  wordOfTheDay: { marginTop: spacing.sm },
+}));

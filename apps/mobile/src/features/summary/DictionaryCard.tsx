@@ -26,14 +26,14 @@ export function DictionaryCard({
     <View style={styles.title}>
       <Icon name={dictionary} size="sm" color={isEmpty ? 'textTertiary' : 'accentText'} />
       <AppText
-        variant="control"
+        variant="cardTitle"
         color={isEmpty ? 'textTertiary' : 'textPrimary'}
         style={styles.name}
       >
         {name}
         {!isEmpty && (
           <AppText
-            variant="count"
+            variant="footnote"
             color="textSecondary"
           >{` ·\u00a0${t('common:number', { value: count })}`}</AppText>
         )}
@@ -94,6 +94,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: borderWidths.thin,
     borderColor: colors.border,
   },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flex: 1 },
 }));

@@ -1,21 +1,17 @@
 import type { Entry } from '@lutrin/lexicon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, useShowToast } from '../../components';
+import { IconButton, useShareText } from '../../components';
 import { createWordLink } from '../../navigation';
-import { useServices } from '../../services';
 import { EntryActions } from './EntryActions';
 
 export function SummaryActions({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation('summary');
-  const { shareText } = useServices();
-  const showToast = useShowToast();
+  const shareText = useShareText();
 
   function shareEntry(): void {
     const { lemma, category, definition } = entry;
-    shareText(t('shareText', { lemma, category, definition, url: createWordLink(lemma) })).catch(
-      () => showToast({ message: t('shareFailed'), isError: true }),
-    );
+    shareText(t('shareText', { lemma, category, definition, url: createWordLink(lemma) }));
   }
 
   return (

@@ -1,9 +1,4 @@
-import {
-  DICTIONARY_NAMES,
-  type DictionaryName,
-  type Homograph,
-  type Summary,
-} from '@lutrin/lexicon';
+import { DICTIONARY_NAMES, type DictionaryName, type Summary } from '@lutrin/lexicon';
 import chunk from 'lodash/chunk';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +8,7 @@ import { useMeasuredWidth } from '../../hooks';
 import { useAppNavigation, type StackParamList } from '../../navigation';
 import { createStyles, getColumnCount, sizes, spacing, useLayout } from '../../theme';
 import { useRecordView } from '../history';
+import { formatAlternative } from '../lookup';
 import { DictionaryCard } from './DictionaryCard';
 import { SummaryHeading } from './SummaryHeading';
 import { useSummary } from './useSummary';
@@ -37,14 +33,6 @@ export function SummaryView(props: SummaryViewProps): ReactElement {
       {(summary) => <LoadedSummary {...props} summary={summary} />}
     </QueryView>
   );
-}
-
-function getHomographLabel(
-  { lemma, category, qualifier }: Homograph,
-  currentLemma: string,
-): string {
-  const label = qualifier ?? category;
-  return lemma === currentLemma ? label : `${lemma}, ${label}`;
 }
 
 function LoadedSummary({
@@ -90,7 +78,7 @@ function LoadedSummary({
             accessibilityLabel={t('homographs')}
             options={homographs.map((homograph) => ({
               value: homograph.id,
-              label: getHomographLabel(homograph, entry.lemma),
+              label: formatAlternative(homograph, entry.lemma),
             }))}
             value={entry.id}
             onChange={onSelectHomograph}

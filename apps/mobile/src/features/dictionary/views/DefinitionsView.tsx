@@ -1,4 +1,4 @@
-import type { ArticleLink, UsageNote } from '@lutrin/lexicon';
+import { EDITED_SECTION, type ArticleLink, type UsageNote } from '@lutrin/lexicon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Aside, LinkRow, SectionLabel } from '../../../components';
@@ -9,8 +9,6 @@ import { PageList } from './PageList';
 import { createSenseSections, type SenseSection } from './senseNumbering';
 import { SenseRow } from './SenseRow';
 import type { ViewProps } from './viewProps';
-
-const EDITED_SECTION = 0;
 
 function createSectionRows({ section, senses }: SenseSection, title: string): ReactElement[] {
   return [

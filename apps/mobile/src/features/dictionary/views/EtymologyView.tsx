@@ -1,9 +1,11 @@
+import { EDITED_SECTION } from '@lutrin/lexicon';
+import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '../../../components';
 import { createStyles, spacing } from '../../../theme';
 import { TappableText } from '../../lookup';
-import { PageList } from './PageList';
+import { createGroupRows, PageList } from './PageList';
 import { TimelineRow } from './TimelineRow';
 import type { ViewProps } from './viewProps';
 
@@ -13,20 +15,12 @@ export function EtymologyView({
 }: ViewProps<'etymology'>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('dictionary');
-  const sections = [
-    ...new Set(etymologies.map(({ section }) => section).filter((section) => section > 0)),
-  ];
-
-  const etymologyRows = etymologies.map(({ section, text }, index) => {
-    const isNumbered = sections.length > 1 && section > 0;
-    return (
-      <TappableText
-        key={`etymology-${index}`}
-        text={isNumbered ? `${section}. ${text}` : text}
-        style={styles.paragraph}
-      />
-    );
-  });
+  const [edited, sourced] = partition(etymologies, { section: EDITED_SECTION });
+  const isNumbered = sourced.some(({ section }) => section !== sourced[0]?.section);
+  const groups = [
+    { heading: t('essentials'), items: edited },
+    { heading: t('etymology'), items: sourced },
+  ].filter(({ items }) => items.length > 0);
   const timelineRows = [
     ...spellings.map(({ period, form }, index) => (
       <TimelineRow key={`spelling-${index}`} period={period} form={form} isFirst={index === 0} />
@@ -35,9 +29,13 @@ export function EtymologyView({
   ];
 
   const rows = [
-    ...(etymologies.length > 0
-      ? [<SectionLabel key="etymology" title={t('etymology')} />, ...etymologyRows]
-      : []),
+    ...createGroupRows(groups, ({ section, text }, key) => (
+      <TappableText
+        key={key}
+        text={isNumbered && section > 0 ? `${section}. ${text}` : text}
+        style={styles.paragraph}
+      />
+    )),
     ...(spellings.length > 0
       ? [<SectionLabel key="timeline" title={t('timeline')} />, ...timelineRows]
       : []),

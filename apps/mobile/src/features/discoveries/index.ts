@@ -1,0 +1,2 @@
+export { DiscoveriesScreen } from './DiscoveriesScreen';
+export { WordOfTheDay } from './WordOfTheDay';
