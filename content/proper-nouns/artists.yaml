@@ -156,3 +156,22 @@
 - lemma: Coco Chanel
   kind: person
   definition: Couturière française (1883-1971), fondatrice de la maison Chanel.
+- lemma: Claude Lorrain
+  kind: person
+  forms: [Claude Gellée]
+  definition: Peintre lorrain établi à Rome (vers 1600-1682), maître du paysage classique.
+  encyclopediaTitle: Claude Gellée
+- lemma: André Le Nôtre
+  kind: person
+  definition: Jardinier français (1613-1700), créateur des jardins de Versailles.
+- lemma: Paul Klee
+  kind: person
+  definition: Peintre allemand né en Suisse (1879-1940), professeur au Bauhaus.
+- lemma: Paul Delvaux
+  kind: person
+  definition: Peintre belge (1897-1994), proche du surréalisme.
+  isCommon: false
+- lemma: Robert Lepage
+  kind: person
+  definition: Metteur en scène et cinéaste québécois (né en 1957).
+  isCommon: false

@@ -260,3 +260,55 @@
 - lemma: Maryse Condé
   kind: person
   definition: Romancière guadeloupéenne (1934-2024), autrice de Ségou et de Moi, Tituba, sorcière.
+- lemma: Mongo Beti
+  kind: person
+  definition: Romancier camerounais (1932-2001), auteur de Ville cruelle et du Pauvre Christ de Bomba.
+- lemma: Édouard Glissant
+  kind: person
+  definition: Écrivain martiniquais (1928-2011), penseur de la créolisation, auteur de La Lézarde et du Discours antillais.
+- lemma: Patrick Chamoiseau
+  kind: person
+  definition: Écrivain martiniquais (né en 1953), auteur de Texaco, prix Goncourt en 1992.
+- lemma: Yasmina Khadra
+  kind: person
+  definition: Romancier algérien (né en 1955), auteur de L'Attentat et des Hirondelles de Kaboul.
+  isCommon: false
+- lemma: Rachid Boudjedra
+  kind: person
+  definition: Écrivain algérien (né en 1941), auteur de La Répudiation.
+  isCommon: false
+- lemma: Léonora Miano
+  kind: person
+  definition: Romancière franco-camerounaise (née en 1973), autrice de La Saison de l'ombre.
+  isCommon: false
+- lemma: Calixthe Beyala
+  kind: person
+  definition: Romancière franco-camerounaise (née en 1961), autrice des Honneurs perdus.
+  isCommon: false
+- lemma: Cheikh Anta Diop
+  kind: person
+  definition: Historien et anthropologue sénégalais (1923-1986), spécialiste des civilisations africaines.
+  isCommon: false
+- lemma: Raphaël Confiant
+  kind: person
+  definition: Écrivain martiniquais (né en 1951), coauteur de l'Éloge de la créolité.
+  isCommon: false
+- lemma: Wajdi Mouawad
+  kind: person
+  definition: Auteur dramatique et metteur en scène libano-québécois (né en 1968), auteur d'Incendies.
+  isCommon: false
+- lemma: Marie Laberge
+  kind: person
+  definition: Écrivaine québécoise (née en 1950), autrice de la trilogie Le Goût du bonheur.
+  isCommon: false
+- lemma: Alice Rivaz
+  kind: person
+  definition: Romancière suisse (1901-1998), autrice de La Paix des ruches.
+  isCommon: false
+- lemma: Ella Maillart
+  kind: person
+  definition: Voyageuse et écrivaine suisse (1903-1997), autrice d'Oasis interdites.
+  isCommon: false
+- lemma: Peyo
+  kind: person
+  definition: Auteur de bande dessinée belge (1928-1992), créateur des Schtroumpfs.

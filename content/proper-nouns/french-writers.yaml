@@ -155,3 +155,40 @@
 - lemma: Jacques-Bénigne Bossuet
   kind: person
   definition: Évêque et écrivain français (1627-1704), auteur de sermons et des Oraisons funèbres.
+- lemma: Marie de France
+  kind: person
+  definition: Poétesse de langue française de la seconde moitié du XIIᵉ siècle, autrice de Lais et de Fables.
+  encyclopediaTitle: Marie de France (poétesse)
+- lemma: Jean de Meung
+  kind: person
+  definition: Poète français (vers 1240-vers 1305), auteur de la seconde partie du Roman de la Rose.
+  isCommon: false
+- lemma: Philippe de Commynes
+  kind: person
+  definition: Chroniqueur de langue française (vers 1447-1511), conseiller de Louis XI, auteur de Mémoires.
+  isCommon: false
+- lemma: Marguerite de Navarre
+  kind: person
+  forms: [Marguerite d'Angoulême]
+  definition: Reine de Navarre et femme de lettres (1492-1549), sœur de François Iᵉʳ, autrice de L'Heptaméron.
+  encyclopediaTitle: Marguerite de Valois-Angoulême
+- lemma: Maurice Scève
+  kind: person
+  definition: Poète lyonnais du XVIᵉ siècle, auteur de Délie.
+  isCommon: false
+- lemma: Agrippa d'Aubigné
+  kind: person
+  definition: Écrivain et homme de guerre protestant français (1552-1630), auteur des Tragiques.
+  encyclopediaTitle: Théodore Agrippa d'Aubigné
+- lemma: Vauvenargues
+  kind: person
+  definition: Moraliste français (1715-1747), auteur de Réflexions et maximes.
+  encyclopediaTitle: Luc de Clapiers, marquis de Vauvenargues
+  isCommon: false
+- lemma: Frédéric Dard
+  kind: person
+  forms: [San-Antonio]
+  definition: Romancier français (1921-2000), créateur du commissaire San-Antonio.
+- lemma: Raymond Devos
+  kind: person
+  definition: Humoriste français né en Belgique (1922-2006), virtuose du jeu de mots.

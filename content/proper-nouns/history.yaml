@@ -145,3 +145,27 @@
 - lemma: Thomas Jefferson
   kind: person
   definition: Homme d'État américain (1743-1826), rédacteur de la Déclaration d'indépendance, troisième président des États-Unis.
+- lemma: Néfertiti
+  kind: person
+  definition: Reine d'Égypte (XIVᵉ siècle av. J.-C.), épouse d'Akhenaton.
+- lemma: Spartacus
+  kind: person
+  definition: Gladiateur thrace (mort en 71 av. J.-C.), chef d'une révolte d'esclaves contre Rome.
+- lemma: Aliénor d'Aquitaine
+  kind: person
+  forms: [Aliénor]
+  definition: Duchesse d'Aquitaine (vers 1122-1204), reine de France puis d'Angleterre.
+- lemma: Victor Schœlcher
+  kind: person
+  definition: Homme politique français (1804-1893), artisan de l'abolition de l'esclavage en 1848.
+- lemma: Jeanne Mance
+  kind: person
+  definition: Pionnière de la Nouvelle-France (1606-1673), cofondatrice de Montréal.
+  isCommon: false
+- lemma: Louis Riel
+  kind: person
+  definition: Chef métis canadien (1844-1885), fondateur du Manitoba.
+  isCommon: false
+- lemma: Wilfrid Laurier
+  kind: person
+  definition: Homme d'État canadien (1841-1919), premier francophone à devenir Premier ministre du Canada.

@@ -72,3 +72,11 @@
   kind: person
   definition: Entrepreneur américain (né en 1984), cofondateur de Facebook.
   isCommon: false
+- lemma: Auguste Lumière
+  kind: person
+  definition: Industriel et biologiste français (1862-1954), inventeur du cinématographe avec son frère Louis.
+  encyclopediaTitle: Auguste et Louis Lumière
+- lemma: Louis Lumière
+  kind: person
+  definition: Ingénieur et industriel français (1864-1948), inventeur du cinématographe avec son frère Auguste.
+  encyclopediaTitle: Auguste et Louis Lumière

@@ -12,7 +12,9 @@ const AREA_PATTERN =
   /^(?:\S+ ){0,2}(?:pays|État|république|royaume|principauté|région|province|département|canton|territoire|collectivité|continent|île|archipel|péninsule|mer|océan|golfe|baie|détroit|fleuve|rivière|lac|massif|chaîne|montagne|désert|volcan|sommet)(?!\p{L})/iu;
 /** Cross-references, brands, personal names, and places or bodies too small for a dictionary. */
 const MINOR_SENSE_PATTERN =
-  /^(?:Variante|Autre |Synonyme|Voir |Forme |Graphie|Orthographe|Apocope|Élément|Prénom|Nom de famille|Patronyme|Marque|Modèle|Commune|Ancienne (?:commune|dénomination|orthographe)|Ancien nom d. (?:la )?commune|Hameau|Village|Section|Lieu-dit|Ruisseau|Municipalité|Paroisse|Satellite naturel|Petit corps|Surnom|Sobriquet)|sourate|référence nécessaire/;
+  /^(?:Variante|Autre |Synonyme|Voir |Forme |Graphie|Orthographe|Apocope|Élément|Prénom|Nom de famille|Patronyme|Marque|Modèle|Commune|Ancienne (?:commune|dénomination|orthographe)|Ancien nom d. (?:la )?commune|Hameau|Village|Section|Lieu-dit|Ruisseau|Municipalité|Paroisse|Satellite naturel|Petit corps|Surnom|Sobriquet|Quartier|Enseigne)|sourate|référence nécessaire|non officiel|contexte antique|commune française|,\.$/;
+/** Product codes, and initials too short to have one established meaning. */
+const CODE_PATTERN = /\d|^.{1,2}$/;
 const MINOR_LABELS = ['hapax', 'péjoratif', 'argot', 'injurieux', 'archaïque', 'désuet', 'rare'];
 const MINIMUM_WORD_COUNT = 4;
 const BASE_FREQUENCY = 1;
@@ -79,7 +81,7 @@ export function mergeWiktionaryNames(
         isDistinctName(reading, homonyms) && reading.section.senses.slice(0, 1).some(isMajorSense),
     );
     const [first] = ownReadings;
-    if (!first) return [];
+    if (!first || CODE_PATTERN.test(title)) return [];
     return {
       lemma: first.lemma,
       qualifier: null,

@@ -24,13 +24,10 @@ const NAME_PATTERN = /^\p{Script=Latin}[\p{Script=Latin} .’-]+$/u;
 const NOTORIOUS_PATTERN = /dictateur|nazi|fascis|\bSS\b|Reich|collaborat|extrême droite|génocid/i;
 const RULER_PATTERN = /^(?:Roi|Reine|Empereur|Impératrice|Prince|Duc|Grand-duc|Saint|Tsar)/;
 const ANCIENT_TAGS = ['antiquite', 'moyenage'];
-const LIFESPANS = readCleanNames(readTable<Record<string, string>>('lifespans'));
+const LIFESPANS = readTable<Record<string, string>>('lifespans');
+const PERSON_NAMES = readTable<Record<string, string>>('person-names');
 const { excluded, notVolunteered } =
   readTable<Record<'excluded' | 'notVolunteered', string[]>>('excluded-people');
-
-function readCleanNames(table: Record<string, string>): Map<string, string> {
-  return new Map(Object.entries(table).map(([name, value]) => [cleanText(name), value]));
-}
 
 /** The file is a script that assigns one JSON object: it is parsed, never run. */
 function readRows(directory: string): PersonRow[] {
@@ -40,7 +37,7 @@ function readRows(directory: string): PersonRow[] {
 }
 
 function convertRow([rawName, rawDescription, fame, type, rawTags]: PersonRow): ProperNoun[] {
-  const name = upperFirst(cleanText(rawName));
+  const name = PERSON_NAMES[rawName] ?? upperFirst(cleanText(rawName));
   const tags = rawTags.split(' ');
   const description = cleanDescription(rawDescription, tags.includes('femme'));
   if (type !== 'h' || !description || !NAME_PATTERN.test(name) || excluded.includes(name))
@@ -58,7 +55,7 @@ function convertRow([rawName, rawDescription, fame, type, rawTags]: PersonRow): 
       source: 'wikidata-people',
       lemma: name,
       kind: 'person',
-      definition: formatDefinition(description, LIFESPANS.get(name)),
+      definition: formatDefinition(description, LIFESPANS[name]),
       frequency: clamp(Math.log2(score / MINIMUM_SCORE) * 0.8 + 0.9, 0.9, 3.1),
       forms: listShortNames(name, description, isAncient),
       isCommon:

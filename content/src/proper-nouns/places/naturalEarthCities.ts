@@ -55,7 +55,7 @@ function convertRow(row: CityRow, subdivisions: Subdivision[]): CityFields[] {
   const location = FEDERAL_CODES.includes(countryCode) ? subdivision : countryName;
   if (!location || name === countryName) return [];
   if (population < MINIMUM_POPULATION && !isSeat && !isCommon) return [];
-  const precision = subdivision && subdivision !== name ? ` (${subdivision})` : '';
+  const precision = location === countryName ? '' : ` (${location})`;
   return [
     {
       source: 'natural-earth',

@@ -4,6 +4,8 @@ excluded:
     Huang Xianfan,
     Sung Jae-ki,
     Corbin Bleu,
+    Stefania Turkewich,
+    Paul Avril,
     Jean-Joseph Sanfourche,
     Basshunter,
     David Woodard,
@@ -12,13 +14,20 @@ excluded:
     Marquise de Sévigné,
     Georges Jacques Danton,
   ]
-# They have an entry, but Discoveries does not draw them: crimes, or convictions for violence or abuse.
+# They have an entry, but Discoveries does not draw them: they are tied to crimes, tyranny or hate.
 notVolunteered:
   [
     Adolf Hitler,
     Benito Mussolini,
     Mao Zedong,
     Pol Pot,
+    Laurent Gbagbo,
+    Rafael Correa,
+    Dmitri Medvedev,
+    Abd el-Aziz Bouteflika,
+    Louis-Ferdinand Céline,
+    Ezra Pound,
+    Erich von Däniken,
     Saddam Hussein,
     Mouammar Kadhafi,
     Francisco Franco,
