@@ -105,6 +105,23 @@
     - definition: Sert à résumer ou à corriger ce que l'on vient de dire.
       example: Il pleuvait, il ventait, enfin un temps affreux.
       synonyms: [bref]
+- lemma: enfoncer
+  category: v.
+  senses:
+    - definition: Faire pénétrer profondément, en poussant ou en frappant.
+      example: Il enfonce un piquet dans le sol.
+      synonyms: [planter, ficher, plonger, introduire]
+      antonyms: [arracher, retirer]
+    - definition: Faire céder sous un choc ou une poussée.
+      example: Les pompiers ont enfoncé la porte.
+      synonyms: [défoncer, forcer, briser]
+    - definition: À la forme pronominale, aller vers le fond ou pénétrer loin dans un lieu.
+      example: Le sentier s'enfonce dans la forêt.
+      synonyms: [sombrer, s'enliser, s'engager]
+      antonyms: [émerger]
+    - definition: Aggraver la situation d'une personne déjà en difficulté.
+      example: Loin de le défendre, son témoin l'a enfoncé.
+      synonyms: [accabler, charger]
 - lemma: engagé
   category: adj.
   senses:
