@@ -12,6 +12,7 @@ it.each([
   ['ils croivent', 'croient → croire'],
   ['l’homem', 'homme'],
   ['pomme de tere', 'pomme de terre'],
+  ['lumlumineux', 'lumineux'],
   ['aupital', 'hôpital'],
   ['filozofi', 'philosophie'],
   ['ortografe', 'orthographe'],

@@ -10,8 +10,9 @@ export const ERROR_COSTS = {
   neighborKey: 3.2,
   similarSound: 2.5,
   transposition: 2.2,
+  repeatedSyllable: 3.2,
   wrongInitial: 0.8,
-};
+} as const;
 
 const AZERTY_ROWS = ['azertyuiop', 'qsdfghjklm', 'wxcvbn'];
 const SIMILAR_SOUNDS = [

@@ -6,6 +6,7 @@ import { compactText } from '../text';
  */
 const PHONETIC_RULES: [pattern: RegExp, replacement: string][] = [
   [/aient$/, 'e'],
+  [/(...)e[rz]s?$/, '$1e'],
   [/([aeo]u)x$/, '$1'],
   [/mps$/, 'n'],
   [/gts?$|(?<=n)[cg]s?$|ps$/, ''],
@@ -38,7 +39,6 @@ const PHONETIC_RULES: [pattern: RegExp, replacement: string][] = [
   [/o[mn](?![aeiouùmn])/g, 'õ'],
   [/[ae]i/g, 'e'],
   [/oi/g, 'ùa'],
-  [/(...)e[rz]s?$/, '$1e'],
   [/(..)(?:[dpt]s|[dpst])$/, '$1'],
   [/[sz]/g, 'ç'],
   [/(.)\1+/g, '$1'],

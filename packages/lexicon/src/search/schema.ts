@@ -14,7 +14,7 @@ CREATE TABLE compound_forms (
 CREATE VIRTUAL TABLE wildcard_index USING fts5 (keys, ${FULL_TEXT_OPTIONS});
 
 -- The words of each multiword or hyphenated lemma. The rowid is the entry's key.
-CREATE VIRTUAL TABLE expression_index USING fts5 (words, ${FULL_TEXT_OPTIONS});
+CREATE VIRTUAL TABLE expression_index USING fts5 (words, prefix = '1 2', ${FULL_TEXT_OPTIONS});
 
 -- The normalized forms that can be suggested.
 CREATE TABLE suggestion_words (

@@ -19,9 +19,10 @@ const MEANING_SQL = `SELECT ${selectJsonArray(
   'm.key',
 )} AS json`;
 
-/** Matches the definitions that lack at most one of `terms`. */
+/** Matches the definitions that lack one of `terms`, but not the first, which says what is sought. */
 function buildRelaxedQuery(terms: string[]): string {
   return terms
+    .slice(1)
     .map((omittedTerm) => `(${terms.filter((term) => term !== omittedTerm).join(' AND ')})`)
     .join(' OR ');
 }

@@ -15,10 +15,11 @@ const SHORTLIST_LENGTH = 16;
 /** The cost of the two least likely edits. */
 const MAX_COST = 2 * ERROR_COSTS.substitution + ERROR_COSTS.wrongInitial;
 /** Zipf scale. A form this much more frequent than the typed one may be what was meant. */
-const MIN_FREQUENCY_GAIN = 2;
+const MIN_FREQUENCY_GAIN = 1;
+const REPEATED_SYLLABLE_PATTERN = /(.{2,4})\1/;
 const ACCENTED_LETTER_PATTERN = /[àâäçéèêëîïôöùûüÿ]/g;
 
-export const SUGGESTION_WEIGHTS = {
+const SUGGESTION_WEIGHTS = {
   frequency: 0.7,
   homophoneBase: 1.5,
   homophoneEditShare: 0.3,
@@ -93,6 +94,8 @@ function excludeExactMatches(matches: FormMatch[], typed: string): FormMatch[] {
 export async function suggestEntries(database: SqlDatabase, query: WordQuery): Promise<EntryRow[]> {
   const typed = normalizeText(query.text);
   const costs = shortlistCandidates(typed, await findSuggestionCandidates(database, query.text));
+  const withoutRepetition = typed.replace(REPEATED_SYLLABLE_PATTERN, '$1');
+  if (withoutRepetition !== typed) costs.set(withoutRepetition, ERROR_COSTS.repeatedSyllable);
   if (costs.size === 0) return [];
   const matches = await findFormMatches(database, [typed, ...costs.keys()]);
   const ranked = sortByScore(

@@ -15,7 +15,7 @@ const MAX_HOMOPHONE_COUNT = 10;
 /** Preselects by frequency, less this much for each edit that the masks and lengths prove. */
 const CENTIZIPF_PER_EDIT = 250;
 /** From this length, a word stays recognizable after three edits. */
-const LONG_WORD_LENGTH = 9;
+const LONG_WORD_LENGTH = 8;
 
 function clearLowestBits(mask: string, bitCount: number): string {
   return bitCount === 0 ? mask : clearLowestBits(`(${mask} & (${mask} - 1))`, bitCount - 1);
