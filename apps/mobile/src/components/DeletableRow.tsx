@@ -24,8 +24,8 @@ interface DeletableRowProps {
   /** A short text beside the delete button. */
   detail?: string;
   onPress(): void;
-  /** Resolves to false when the item was not deleted. */
-  onDelete(): Promise<boolean>;
+  /** A swiped row that is still shown when this resolves slides back. */
+  onDelete(): Promise<void>;
 }
 
 /** A word row that is deleted by a swipe to the left, by its button or by a screen reader action. */
@@ -44,9 +44,7 @@ export function DeletableRow({
   useLayoutEffect(() => offset.set(0), [itemKey, offset]);
 
   function deleteItem(): void {
-    void onDelete().then((isDeleted) => {
-      if (!isDeleted) offset.set(withTiming(0, SLIDE_TIMING));
-    });
+    void onDelete().then(() => offset.set(withTiming(0, SLIDE_TIMING)));
   }
 
   const pan = Gesture.Pan()
@@ -55,9 +53,11 @@ export function DeletableRow({
     .failOffsetY([-ACTIVATION_OFFSET, ACTIVATION_OFFSET])
     .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
     .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const isDeleting = isCompleted && isDeletingSwipe(translationX, velocityX);
-      offset.set(withTiming(isDeleting ? -sizes.readingColumn : 0, SLIDE_TIMING));
-      if (isDeleting) scheduleOnRN(deleteItem);
+      offset.set(
+        isCompleted && isDeletingSwipe(translationX, velocityX)
+          ? withTiming(-sizes.readingColumn, SLIDE_TIMING, () => scheduleOnRN(deleteItem))
+          : withTiming(0, SLIDE_TIMING),
+      );
     });
 
   return (

@@ -37,15 +37,13 @@ export function FavoriteList({ kind }: { kind: FavoriteKind }): ReactElement {
     else openSearch(navigation, label);
   }
 
-  async function deleteWithUndo(favorite: FavoriteRow): Promise<boolean> {
+  async function deleteWithUndo(favorite: FavoriteRow): Promise<void> {
     const isDeleted = await deleteFavorite(favorite);
-    if (isDeleted) {
-      showToast({
-        message: t('removed', { label: favorite.label }),
-        action: { label: t('common:cancel'), onPress: () => void restoreFavorite(favorite) },
-      });
-    }
-    return isDeleted;
+    if (!isDeleted) return;
+    showToast({
+      message: t('removed', { label: favorite.label }),
+      action: { label: t('common:cancel'), onPress: () => void restoreFavorite(favorite) },
+    });
   }
 
   return (

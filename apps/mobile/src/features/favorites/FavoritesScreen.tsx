@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { countFavorites, listFavoriteLabels, useUserDatabase, useUserQuery } from '../../database';
 import { useServices } from '../../services';
-import { SyncStatusLink } from '../sync';
+import { SyncStatusButton } from '../sync';
 import { FavoriteList } from './FavoriteList';
 
 const KINDS: FavoriteKind[] = ['word', 'article'];
@@ -36,7 +36,7 @@ export function FavoritesScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('title')}>
-        <SyncStatusLink />
+        <SyncStatusButton />
         {counts && counts.word + counts.article > 0 && (
           <IconButton
             icon="share"

@@ -33,18 +33,16 @@ export function HistoryList({ items, onEndReached }: HistoryListProps): ReactEle
     else openSearch(navigation, label);
   }
 
-  async function deleteWithUndo(item: HistoryItem): Promise<boolean> {
+  async function deleteWithUndo(item: HistoryItem): Promise<void> {
     const isDeleted = await writeHistory((database) => deleteHistoryItem(database, item));
-    if (isDeleted) {
-      showToast({
-        message: t('removed', { label: item.label }),
-        action: {
-          label: translateCommon('cancel'),
-          onPress: () => void writeHistory((database) => restoreHistoryItem(database, item)),
-        },
-      });
-    }
-    return isDeleted;
+    if (!isDeleted) return;
+    showToast({
+      message: t('removed', { label: item.label }),
+      action: {
+        label: translateCommon('cancel'),
+        onPress: () => void writeHistory((database) => restoreHistoryItem(database, item)),
+      },
+    });
   }
 
   return (

@@ -41,7 +41,7 @@ export function HistoryScreen(): ReactElement {
             onPress={() => setIsConfirming(true)}
             style={styles.clearButton}
           >
-            <AppText variant="control" color="accentText">
+            <AppText variant="headerTitle" color="accentText">
               {t('clear')}
             </AppText>
           </Touchable>

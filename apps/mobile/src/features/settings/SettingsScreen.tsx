@@ -17,9 +17,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <ScrollView contentContainerStyle={styles.content}>
         <Column>
           <SyncSection />
+          <AccountSection />
           <HistorySection />
           <AppearanceSection />
-          <AccountSection />
           <RowGroup title={t('about')}>
             <ActionRow
               icon="privacy"

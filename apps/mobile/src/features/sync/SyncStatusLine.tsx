@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText, Icon, Touchable, type IconName } from '../../components';
+import { AppText, Icon, IconButton, type IconName } from '../../components';
 import { useCurrentTime } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { createStyles, spacing, type ColorName } from '../../theme';
@@ -39,36 +39,18 @@ export function SyncStatusLine(): ReactElement {
   );
 }
 
-/** The status as a link to the settings. Nothing while sync is switched off. */
-export function SyncStatusLink(): ReactElement | null {
-  const styles = useStyles();
+/** The status as a round button that opens the settings. Nothing while sync is switched off. */
+export function SyncStatusButton(): ReactElement | null {
   const navigation = useAppNavigation();
   const { isEnabled } = useSelector(selectSyncState);
   const { icon, text } = useStatusLine();
   if (!isEnabled) return null;
   return (
-    <Touchable
-      role="link"
-      accessibilityLabel={text}
-      onPress={() => navigation.push('Settings')}
-      style={styles.link}
-    >
-      {icon}
-      <AppText variant="footnote" color="textSecondary" style={styles.linkText}>
-        {text}
-      </AppText>
-    </Touchable>
+    <IconButton icon={icon} accessibilityLabel={text} onPress={() => navigation.push('Settings')} />
   );
 }
 
 const useStyles = createStyles(() => ({
   line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: spacing.sm,
-  },
-  linkText: { flexShrink: 1 },
 }));

@@ -3,4 +3,4 @@ export { SignInScreen } from './SignInScreen';
 export { SyncProvider, useSyncController } from './SyncProvider';
 export { SyncSection } from './SyncSection';
 export { syncSlice } from './syncSlice';
-export { SyncStatusLink } from './SyncStatusLine';
+export { SyncStatusButton } from './SyncStatusLine';
