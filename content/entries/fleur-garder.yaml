@@ -588,3 +588,11 @@
       labels: [pronominal]
       example: Gardez-vous de le contredire.
       synonyms: [éviter, s'abstenir]
+- lemma: forclore
+  category: v.
+  etymology: De l'ancien français fors, « hors », et de clore.
+  senses:
+    - definition: Priver quelqu'un d'un droit qu'il n'a pas exercé dans le délai fixé.
+      example: Faute d'avoir agi à temps, le plaignant est forclos.
+      labels: [droit]
+      synonyms: [exclure]

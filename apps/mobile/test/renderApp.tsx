@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../src/root';
 import type { AppServices } from '../src/services';
 import { createFakeServices } from './fakeServices';
@@ -32,4 +33,15 @@ export async function openDictionary(word: string, dictionary: string): Promise<
   await openWord(word);
   await pressControl(new RegExp(`^${dictionary} · `));
   await screen.findByRole('link', { name: /^Source/ });
+}
+
+/** Taps the first occurrence of `word` in a body of text. */
+export async function pressWord(word: string): Promise<void> {
+  const [span] = await screen.findAllByText(word);
+  await act(async () => fireEvent.press(span!));
+}
+
+export async function swipePage(direction: 'left' | 'right'): Promise<void> {
+  const event = { translationX: direction === 'left' ? -600 : 600, velocityX: 0 };
+  await act(async () => fireGestureHandler(getByGestureTestId('page-turn'), [event]));
 }

@@ -17,7 +17,7 @@ const MIN_EDITED_DEFINITION_LENGTH = 14;
 const MIN_UNEDITED_FREQUENCY = 3.3;
 const MAX_UNEDITED_SENSE_COUNT = 7;
 const ABSTRACT_DEFINITION_PATTERN =
-  /^(?:action|caractère|état|qualité|fait|ce qui|celui|celle|résultat|manière)\b/i;
+  /^(?:action|caractère|état|qualité|fait|ce qui|celui|celle|résultat|manière) | il (?:est|se dit|s’)|moyen âge/i;
 
 /** An unedited definition is fair for a known noun with few senses, when it describes something concrete. */
 function isFairUneditedSense(entry: LexiconEntry, definition: string): boolean {

@@ -5,7 +5,7 @@ import type { LexiconEntry } from '../lexicon/types';
 const CONTENT_PARTS_OF_SPEECH = new Set(['noun', 'verb', 'adjective']);
 const SENSITIVE_LABEL_PATTERN = /injur|vulg|racis|sexu|argot|péjor|obsc|ordur/;
 const SENSITIVE_DEFINITION_PATTERN =
-  /sexu|sexe|prostitu|génita|pénis|vagin|\banus|coït|excrément|\brace\b|nègre|\bjui[fv]|\bnazi|suicid|\bviol\b|pédo|débauch|érotiq/i;
+  /sexu|sexe|prostitu|génita|pénis|vagin|\banus|coït|excrément|\brace\b|nègre|\bjui[fv]|\bnazi|suicid|\bviol\b|pédo|cocu|cannabis|débauch|érotiq/i;
 const CROSS_REFERENCE_PATTERN =
   /^(?:variante|synonyme|autre (?:nom|orthographe)|diminutif|abréviation|apocope|féminin|pluriel|participe|ellipse|voir|se dit|il se dit|définition|nom (?:usuel|vulgaire|donné|vernaculaire)|terme|qualifie|s’emploie|utilisé|sert)\b|\b(?:ce|cet|cette|ces|même|susdit) (?:mot|sens|verbe|action|nom)\b|[→()[\]:]/i;
 const MIN_SHARED_PREFIX_LENGTH = 4;

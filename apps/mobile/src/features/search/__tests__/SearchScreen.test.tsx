@@ -1,0 +1,72 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { extendContent, selectKey } from '../../../../test/extendedContent';
+import { TEST_CONTENT_PATH } from '../../../../test/paths';
+import { pressControl, renderApp, typeQuery } from '../../../../test/renderApp';
+import { openSqliteFile } from '../../../../test/sqliteFile';
+
+/** Services whose content reads that mention `word` first wait for `gate`. */
+function gateReads(word: string, gate: () => Promise<void>) {
+  const database = openSqliteFile(TEST_CONTENT_PATH, { readonly: true });
+  return {
+    openContentDatabase: async () => ({
+      async getAll<Row>(sql: string, parameters: (string | number | null)[] = []) {
+        if (parameters.join().includes(word)) await gate();
+        return database.getAll<Row>(sql, parameters);
+      },
+    }),
+  };
+}
+
+test('a row shows the matched form, the lemma and the category', async () => {
+  await renderApp();
+  typeQuery('forclos');
+  expect(await screen.findByLabelText('forclos → forclore, verbe')).toBeOnTheScreen();
+});
+
+test('a typo shows suggestions under their label', async () => {
+  await renderApp();
+  typeQuery('erruers');
+  expect(await screen.findByText('Vouliez-vous dire…')).toBeOnTheScreen();
+});
+
+test.each([
+  ['zzzqqqxxx', 'Aucun résultat'],
+  ['* ?', 'Ajoutez au moins une lettre'],
+  ['a'.repeat(10_000), 'Texte trop long'],
+])('an unanswerable query shows its message (%#)', async (query, message) => {
+  await renderApp();
+  typeQuery(query);
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('a slow query never overwrites a newer one', async () => {
+  let releaseSlowQuery = () => {};
+  const slowQuery = new Promise<void>((resolve) => (releaseSlowQuery = resolve));
+  const gate = jest.fn(() => slowQuery);
+  await renderApp(gateReads('table', gate));
+  typeQuery('table');
+  await waitFor(() => expect(gate).toHaveBeenCalled());
+  typeQuery('erreur');
+  await screen.findByLabelText('erreur, nom féminin');
+
+  await act(async () => releaseSlowQuery());
+
+  expect(screen.queryByLabelText('table, nom féminin')).toBeNull();
+});
+
+test('a failed read can be retried', async () => {
+  const gate = jest.fn(async () => {}).mockRejectedValueOnce(new Error('disk I/O error'));
+  await renderApp(gateReads('table', gate));
+  typeQuery('table');
+  await pressControl('Réessayer');
+  expect(await screen.findByLabelText('table, nom féminin')).toBeOnTheScreen();
+});
+
+test('the empty field shows the word of the day', async () => {
+  await renderApp(
+    extendContent(
+      `DELETE FROM discovery_pools; INSERT INTO discovery_pools VALUES ('rare', 0, ${selectKey('forclore')})`,
+    ),
+  );
+  expect(await screen.findByLabelText('Mot du jour, forclore')).toBeOnTheScreen();
+});
