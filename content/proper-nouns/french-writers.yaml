@@ -1,4 +1,5 @@
 - lemma: Victor Hugo
+  frequency: 3.9
   kind: person
   definition: Écrivain français (1802-1885), chef de file du romantisme, auteur des Misérables et des Contemplations.
 - lemma: Molière

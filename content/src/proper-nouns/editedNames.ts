@@ -16,6 +16,7 @@ const nameSchema = z.strictObject({
   qualifier: textSchema.optional(),
   forms: z.array(textSchema).optional(),
   encyclopediaTitle: textSchema.optional(),
+  frequency: z.number().min(0).max(7).optional(),
   isCommon: z.boolean().default(true),
 });
 const editedNameSchema = z.discriminatedUnion('kind', [
@@ -40,7 +41,7 @@ export function listEditedNames(textDirectory: string): ProperNoun[] {
           : []),
         ...(name.forms ?? []),
       ],
-      frequency: name.isCommon ? COMMON_FREQUENCY : OTHER_FREQUENCY,
+      frequency: name.frequency ?? (name.isCommon ? COMMON_FREQUENCY : OTHER_FREQUENCY),
       geoPlace:
         name.kind === 'person'
           ? null

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 import round from 'lodash/round';
@@ -12,6 +13,8 @@ import { mergeWiktionaryNames } from './wiktionaryNames';
 
 /** The novels of the corpora overstate place names. */
 const CORPUS_DISCOUNT = 0.7;
+/** A place may share its name with a character: Maurice, Alençon. */
+const MAXIMUM_CORPUS_BONUS = 0.7;
 
 function getIdentityKey({ lemma, qualifier }: ProperNoun): string {
   return `${lemma}|${qualifier ?? ''}`;
@@ -25,8 +28,13 @@ function rankHomonyms(
   return orderBy(homonyms, 'frequency', 'desc').map((name, index, ranked) => {
     const { lemma, kind, qualifier, encyclopediaTitle } = name;
     if (index === 0 && name.isCommon && kind !== 'person') {
-      const corpusFrequency = round(getCorpusFrequency(lemma) - CORPUS_DISCOUNT, 2);
-      return { ...name, frequency: Math.max(name.frequency, corpusFrequency) };
+      const corpusFrequency = getCorpusFrequency(lemma) - CORPUS_DISCOUNT;
+      const frequency = clamp(
+        corpusFrequency,
+        name.frequency,
+        name.frequency + MAXIMUM_CORPUS_BONUS,
+      );
+      return { ...name, frequency: round(frequency, 2) };
     }
     const isAmbiguous = ranked
       .slice(0, index)

@@ -12,13 +12,13 @@ const AREA_PATTERN =
   /^(?:\S+ ){0,2}(?:pays|État|république|royaume|principauté|région|province|département|canton|territoire|collectivité|continent|île|archipel|péninsule|mer|océan|golfe|baie|détroit|fleuve|rivière|lac|massif|chaîne|montagne|désert|volcan|sommet)(?!\p{L})/iu;
 /** Cross-references, brands, personal names, and places or bodies too small for a dictionary. */
 const MINOR_SENSE_PATTERN =
-  /^(?:Variante|Autre |Synonyme|Voir |Forme |Graphie|Orthographe|Apocope|Élément|Prénom|Nom de famille|Patronyme|Marque|Modèle|Commune|Ancienne (?:commune|dénomination|orthographe)|Ancien nom d. (?:la )?commune|Hameau|Village|Section|Lieu-dit|Ruisseau|Municipalité|Paroisse|Satellite naturel|Petit corps|Surnom|Sobriquet|Quartier|Enseigne)|sourate|référence nécessaire|non officiel|contexte antique|commune française|,\.$/;
+  /^(?:Variante|Autre |Synonyme|Voir |Forme |Graphie|Orthographe|Apocope|Élément|Nom entrant|Prénom|Nom de famille|Patronyme|Marque|Modèle|Commune|Ancienne (?:commune|dénomination|orthographe)|Ancien nom d. (?:la )?commune|Hameau|Village|Section|Lieu-dit|Ruisseau|Municipalité|Paroisse|Satellite naturel|Petit corps|Surnom|Sobriquet|Quartier|Enseigne)|sourate|référence nécessaire|non officiel|contexte antique|commune française|,\.$/;
 /** Product codes, and initials too short to have one established meaning. */
 const CODE_PATTERN = /\d|^.{1,2}$/;
 const MINOR_LABELS = ['hapax', 'péjoratif', 'argot', 'injurieux', 'archaïque', 'désuet', 'rare'];
 const MINIMUM_WORD_COUNT = 4;
 const BASE_FREQUENCY = 1;
-const MAXIMUM_FREQUENCY = 3.5;
+const MAXIMUM_FREQUENCY = 2.8;
 /** A capitalized word is also a character's name, or starts a title. */
 const CORPUS_DISCOUNT = 0.8;
 

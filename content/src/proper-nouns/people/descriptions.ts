@@ -20,6 +20,7 @@ export function cleanDescription(rawText: string, isFeminine: boolean): string |
     .replace(/(?<=\d) ?[-–—] ?(?=[\d.…)])/g, '-')
     .replace(/\((\d{4})-[.… ]*\)/, isFeminine ? '(née en $1)' : '(né en $1)')
     .replace(/ *,(?!\d) */g, ', ')
+    .replace(/~ ?(?=\d)/g, 'vers ')
     .replace(/J\.–C/g, 'J.-C')
     .replace(/^(\S+ et) une? /, '$1 ')
     .replace(/, (?=\d+ à \d)/, ', de ')

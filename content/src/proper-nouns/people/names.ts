@@ -2,7 +2,7 @@ const REGNAL_NAME_PATTERN = /^(.+? (?:Ier|Ire|[IVX]+))(?: |$)/;
 const SURNAME_PATTERN =
   /(?<=[ ’])(?:(?:La|Le|[Dd]u|De|Del|Di|Da|[Vv]an(?: den| der)?|[Bb]en|Ibn|Saint) )?\p{Lu}[\p{L}’-]+$/u;
 const EPITHET_PATTERN =
-  / (?:l[ae] |l’|de (?:France|Navarre|Troyes)$|d’(?:Arc|Aquitaine|Angleterre)$)/;
+  / (?:l[ae] |l’|sans |de (?:France|Navarre|Troyes)$|d’(?:Arc|Aquitaine|Angleterre)$)/;
 const ORIGIN_PATTERN = / (?:de |d’|du |des )/;
 const SURNAME_FIRST_PATTERN = /chinois|coréen|vietnamien|taïwanais|de (?:la )?Chine/;
 

@@ -1,6 +1,6 @@
 import { formatGenitive, removeArticle } from '../grammar';
 import { COUNTRIES } from './countries';
-import type { CityFields } from './createCity';
+import { isKnownCity, type CityFields } from './createCity';
 import type { Locality } from './geoNames';
 
 /** The GeoNames names of the capitals that it does not mark as such. */
@@ -22,7 +22,8 @@ export function listCapitals(localities: Locality[]): CityFields[] {
       countryCode: locality.country,
       location: removeArticle(country.name),
       definition: `Capitale ${formatGenitive(country.name)}.`,
-      isCommon: locality.population >= COMMON_POPULATION,
+      isCommon:
+        locality.population >= COMMON_POPULATION || isKnownCity(country.capital, locality.country),
     };
   });
 }

@@ -50,7 +50,7 @@ const TOWN_POPULATION = 8000;
 const VILLAGE_POPULATION = 3000;
 const DOMINANT_POPULATION = 100_000;
 const REGION_FREQUENCY = 3;
-const DEPARTMENT_FREQUENCY = 2.6;
+const DEPARTMENT_FREQUENCY = 2.4;
 const NOTABLE_COMMUNES = readTable<Record<string, string[]>>('notable-communes');
 /** On Wikipédia, these names alone are the titles of other articles. */
 const AMBIGUOUS_NAMES = ['Orange', 'Sens', 'Cognac', 'Lens', 'Condom', 'Die', 'Eu', 'Corte'];

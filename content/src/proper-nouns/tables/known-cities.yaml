@@ -232,6 +232,9 @@ ES:
     Saint-Jacques-de-Compostelle,
     Alicante,
   ]
+LU: [Luxembourg]
+IS: [Reykjavik]
+MT: [La Valette]
 PT: [Porto, Coimbra, Funchal]
 NL: [Rotterdam, La Haye, Utrecht, Maastricht, Eindhoven]
 AT: [Salzbourg, Innsbruck, Graz]
