@@ -87,7 +87,7 @@ export const USER_DATA_SCENES: Scenes = {
     await openSignedInSettings(app);
     await app.updateScenario({ isOffline: true });
   },
-  'settings-account': async (app) => {
+  'settings-about': async (app) => {
     await openSignedInSettings(app);
     await app.getButton('Sources et licences').scrollIntoViewIfNeeded();
   },
