@@ -24,7 +24,7 @@ beforeAll(async () => {
     outputPath,
     textDirectory: createDirectory({ 'entries/a.yaml': entries }),
     manifest: SOURCE_MANIFEST.filter(({ name }) => name === 'lutrin'),
-    stageNames: ['definitions', 'etymologies'],
+    stageNames: ['definitions', 'etymologies', 'search'],
   });
   database = openContentDatabase(outputPath);
 });
@@ -33,6 +33,20 @@ afterAll(() => database.connection.close());
 
 describe('content:query', () => {
   const sendRequest = (request: object) => answerRequest(database, JSON.stringify(request));
+
+  test('searches', async () => {
+    expect(await sendRequest({ operation: 'search', query: 'chein' })).toMatchObject({
+      results: [],
+      suggestions: [{ lemma: 'chien', matchedForm: null }],
+      error: null,
+    });
+  });
+
+  test('looks up a token', async () => {
+    expect(await sendRequest({ operation: 'lookupToken', token: 'lave-toi' })).toMatchObject({
+      results: [{ lemma: 'laver', matchedForm: 'lave' }],
+    });
+  });
 
   test('returns an entry with its dictionaries', async () => {
     const id = getEntryId({
