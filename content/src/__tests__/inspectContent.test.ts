@@ -24,7 +24,7 @@ beforeAll(async () => {
     outputPath,
     textDirectory: createDirectory({ 'entries/a.yaml': entries }),
     manifest: SOURCE_MANIFEST.filter(({ name }) => name === 'lutrin'),
-    stageNames: ['definitions', 'etymologies', 'search'],
+    stageNames: ['definitions', 'etymologies', 'search', 'discoveries'],
   });
   database = openContentDatabase(outputPath);
 });

@@ -25,6 +25,8 @@ it.each([
   ['m’aide', 'aider'],
   ['Etat', 'état'],
   ['Paris', 'Paris'],
+  ['paris', 'pari'],
+  ['Amour', 'amour'],
 ])('opens first for %j: %s', async (token, expected) => {
   expect((await listLemmas(token))[0]).toBe(expected);
 });

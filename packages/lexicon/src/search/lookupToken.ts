@@ -13,6 +13,8 @@ import type { TokenLookup } from './types';
 const ELISION_PATTERN = /^(?:[cdjlmnst]|\p{L}*qu)’(?=\p{L})/iu;
 const CLITIC_PATTERN =
   /(?:-t)?(?:-(?:je|tu|ils?|elles?|on|nous|vous|ce|moi|toi|lui|leur|les?|la|en|y|[lmt]’(?:en|y)))+$/i;
+/** Zipf scale. A printed capital marks a name, unless the word starts its sentence. */
+const PRINTED_NAME_SCORE = 1;
 const ENTRY_FIELDS = getEntryFields('e');
 
 interface TokenReadings {
@@ -56,9 +58,10 @@ function rankTokenMatches(allMatches: FormMatch<Entry>[], reading: WordQuery): E
   const normalized = normalizeText(reading.text);
   const matches = allMatches.filter((match) => match.normalized === normalized);
   const spelledMatches = matches.filter(({ form }) => isPrintedSpelling(form, reading.text));
-  return sortByScore(spelledMatches.length > 0 ? spelledMatches : matches, (match) =>
-    getFormScore(match, reading),
-  ).map(toEntryRow);
+  return sortByScore(spelledMatches.length > 0 ? spelledMatches : matches, (match) => {
+    const isPrintedName = match.partOfSpeech === 'properNoun' && match.form === reading.text;
+    return getFormScore(match, reading) + (isPrintedName ? PRINTED_NAME_SCORE : 0);
+  }).map(toEntryRow);
 }
 
 /** Returns the entries for a tapped word, most probable first, or else spelling suggestions. */

@@ -10,7 +10,6 @@ const TIER_SCORE = 10;
 /** Only a verb can follow a pronoun, so it passes every tier. An article is a mere hint. */
 const EXPECTED_CATEGORY_SCORES = { verb: 8 * TIER_SCORE, noun: 1 };
 const CASE_MISMATCH_PENALTY = 2;
-const PROPER_NOUN_PENALTY = 0.5;
 /** An unaccented query counts as a deliberate spelling only for a word at least this frequent. */
 const MIN_UNACCENTED_FREQUENCY = 3;
 
@@ -26,8 +25,7 @@ export function getFormScore(match: FormMatch, query: WordQuery): number {
   return (
     frequency +
     (partOfSpeech === query.expected ? EXPECTED_CATEGORY_SCORES[partOfSpeech] : 0) -
-    (lacksCapital ? CASE_MISMATCH_PENALTY : 0) -
-    (partOfSpeech === 'properNoun' ? PROPER_NOUN_PENALTY : 0)
+    (lacksCapital ? CASE_MISMATCH_PENALTY : 0)
   );
 }
 
