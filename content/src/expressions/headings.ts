@@ -4,8 +4,7 @@ import type { LexiconEntry } from '../lexicon/types';
 
 /** In display order. */
 export const HEADINGS = {
-  idioms: 'Expressions courantes',
-  otherIdioms: 'Autres expressions',
+  idioms: 'Expressions',
   proverbs: 'Proverbes et formules',
   compounds: 'Noms composés',
   regional: 'Expressions régionales',
@@ -16,6 +15,8 @@ export const HEADINGS = {
 
 /** Zipf scale. */
 const COMMON_FREQUENCY = 2.3;
+const UNLABELLED_COMMON_FREQUENCY = 1.5;
+const ARTICLE_PATTERN = /^(?:l[ea] |les |l’|une? )/;
 const FIGURATIVE_LABEL_PATTERN =
   /^(?:figuré|familier|populaire|argot|ironique|idiomatique|par (?:plaisanterie|euphémisme|hyperbole))$/;
 const REGIONAL_REGISTERS = ['Québec', 'Belgique', 'Suisse', 'région.'];
@@ -35,11 +36,10 @@ export function selectHeading(expression: LexiconEntry, proverbs: Set<string>): 
   const isSentence = partOfSpeech === 'proverb' || partOfSpeech === 'phrase';
   if (isSentence || (proverbs.has(lemma) && partOfSpeech === 'interjection'))
     return HEADINGS.proverbs;
-  const isCommon = edited !== null || frequency >= COMMON_FREQUENCY;
-  const isFigurative = senses.some(({ labels }) =>
-    labels.some((label) => FIGURATIVE_LABEL_PATTERN.test(label)),
-  );
-  if (partOfSpeech !== 'noun' || isFigurative)
-    return isCommon ? HEADINGS.idioms : HEADINGS.otherIdioms;
-  return isCommon ? HEADINGS.compounds : HEADINGS.technical;
+  const labels = senses.flatMap((sense) => sense.labels);
+  const isFigurative = labels.some((label) => FIGURATIVE_LABEL_PATTERN.test(label));
+  if (partOfSpeech !== 'noun' || isFigurative || ARTICLE_PATTERN.test(lemma))
+    return HEADINGS.idioms;
+  const minimumFrequency = labels.length > 0 ? COMMON_FREQUENCY : UNLABELLED_COMMON_FREQUENCY;
+  return edited || frequency >= minimumFrequency ? HEADINGS.compounds : HEADINGS.technical;
 }

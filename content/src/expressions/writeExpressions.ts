@@ -29,14 +29,12 @@ export function writeExpressions({ lexicon, writer }: StageContext): void {
     }
   }
   for (const [word, items] of expressionsByWord) {
-    const hasCommonIdioms = items.some(({ heading }) => heading === HEADINGS.idioms);
     const sortedItems = sortBy(items, ({ heading }) => HEADING_ORDER.indexOf(heading));
     for (const [position, { expression, heading }] of sortedItems.entries()) {
-      const title = heading === HEADINGS.otherIdioms && !hasCommonIdioms ? 'Expressions' : heading;
       writer.insertRow('expressions', {
         entry_key: word.key,
         position,
-        heading_key: writer.internHeading(title),
+        heading_key: writer.internHeading(heading),
         expression_key: expression.key,
         source_key: writer.getSourceKey(expression.sections[0]?.source ?? 'lutrin'),
       });

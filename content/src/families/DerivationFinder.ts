@@ -4,7 +4,7 @@ import type { Lexicon } from '../lexicon/Lexicon';
 import { isMarginal } from '../lexicon/rankSenses';
 import { listSenses } from '../lexicon/sections';
 import type { LexiconEntry } from '../lexicon/types';
-import { DefinitionIndex } from '../relations/DefinitionIndex';
+import { getDefinitionIndex } from '../relations/DefinitionIndex';
 import { getMainRegister } from '../relations/registers';
 import { countCommonLetters } from '../relations/wordShapes';
 import type { SourceName } from '../sources/types';
@@ -17,6 +17,7 @@ const MEMBER_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective', 'verb', 'ad
 const SENSE_COUNT = 4;
 const MINIMUM_LATIN_STEM_LENGTH = 4;
 const MINIMUM_COMMON_LETTER_COUNT = 5;
+const MINIMUM_COMMON_LETTER_SHARE = 0.7;
 
 interface WordProfile {
   spelling: string;
@@ -28,16 +29,40 @@ interface WordProfile {
   source: SourceName;
 }
 
+function canJoinFamily(entry: LexiconEntry): boolean {
+  const { lemma, partOfSpeech, kind } = entry;
+  if (partOfSpeech === 'properNoun') return !lemma.includes(' ');
+  return (
+    kind === 'word' &&
+    MEMBER_PARTS_OF_SPEECH.includes(partOfSpeech) &&
+    lemma.length >= 3 &&
+    !/^.\p{Lu}/u.test(lemma) &&
+    getMainRegister(entry) !== 'injur.'
+  );
+}
+
+function isLearnedDerivative(derivative: WordProfile, base: WordProfile): boolean {
+  const length = Math.min(derivative.spelling.length, base.spelling.length);
+  const minimumCount = Math.max(MINIMUM_COMMON_LETTER_COUNT, length * MINIMUM_COMMON_LETTER_SHARE);
+  return (
+    countCommonLetters(derivative.spelling, base.spelling) >= minimumCount ||
+    base.latinStems.some((stem) =>
+      [derivative.spelling, ...derivative.latinSpellings].some((spelling) =>
+        isBuiltOnStem(spelling, stem),
+      ),
+    )
+  );
+}
+
 /** Each method returns derivations from one kind of evidence. */
 export class DerivationFinder {
   private readonly profiles = new Map<LexiconEntry, WordProfile>();
 
   constructor(private readonly lexicon: Lexicon) {
-    const definitions = new DefinitionIndex(lexicon);
+    const definitions = getDefinitionIndex(lexicon);
     for (const entry of lexicon.entries) {
-      const isMember = entry.kind === 'word' && MEMBER_PARTS_OF_SPEECH.includes(entry.partOfSpeech);
-      if (!isMember || entry.lemma.length < 3 || /^.?\p{Lu}/u.test(entry.lemma)) continue;
-      if (entry.isOffensive && getMainRegister(entry) === 'injur.') continue;
+      if (!canJoinFamily(entry)) continue;
+
       const etymology = entry.sections[0]?.etymologies[0] ?? entry.edited?.etymology ?? '';
       const etymons = [etymology, entry.edited?.etymology ?? ''].flatMap(listLatinEtymons);
       const senses = listSenses(entry).filter((sense, index) => index === 0 || !isMarginal(sense));
@@ -114,18 +139,26 @@ export class DerivationFinder {
 
   /** The same through the Latin etymons: "illuminer" (illuminare) is defined with "lumière" (luminaria). */
   listLearnedDerivations(): Derivation[] {
-    return this.listMentions(
-      (derivative, base) =>
-        countCommonLetters(derivative.spelling, base.spelling) >=
-          Math.max(
-            MINIMUM_COMMON_LETTER_COUNT,
-            Math.min(derivative.spelling.length, base.spelling.length) * 0.7,
-          ) ||
-        base.latinStems.some((stem) =>
-          [derivative.spelling, ...derivative.latinSpellings].some((spelling) =>
-            isBuiltOnStem(spelling, stem),
-          ),
-        ),
+    return this.listMentions(isLearnedDerivative);
+  }
+
+  /** Wiktionnaire's "Apparentés" of one stem. The more frequent word is the base. */
+  listRelatedDerivations(): Derivation[] {
+    return [...this.profiles].flatMap(([entry, profile]) =>
+      (entry.links?.related ?? []).flatMap(({ word, source }) => {
+        const [other] = this.findMembers(word);
+        const otherProfile = other && this.profiles.get(other);
+        if (!otherProfile || word.includes('-') || this.findMembers(entry.lemma)[0] !== entry)
+          return [];
+        if (other.key < entry.key) {
+          return isLearnedDerivative(profile, otherProfile)
+            ? { base: other, derivative: entry, source }
+            : [];
+        }
+        return isLearnedDerivative(otherProfile, profile)
+          ? { base: entry, derivative: other, source }
+          : [];
+      }),
     );
   }
 

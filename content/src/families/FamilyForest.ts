@@ -23,19 +23,15 @@ export class FamilyForest {
   private readonly derivations = new Map<LexiconEntry, Derivation>();
   private readonly sizesByRoot = new Map<LexiconEntry, number>();
 
-  hasParent(entry: LexiconEntry): boolean {
-    return this.derivations.has(entry);
-  }
-
-  findRoot(entry: LexiconEntry): LexiconEntry {
+  private findRoot(entry: LexiconEntry): LexiconEntry {
     const base = this.derivations.get(entry)?.base;
     return base ? this.findRoot(base) : entry;
   }
 
-  /** Ignores a derivation that gives a second parent, a cycle or an oversized family. */
+  /** Ignores a derivation that derives a proper noun, or gives a second parent, a cycle or an oversized family. */
   addDerivation(derivation: Derivation): void {
     const { base, derivative } = derivation;
-    if (this.hasParent(derivative)) return;
+    if (this.derivations.has(derivative) || derivative.partOfSpeech === 'properNoun') return;
     const root = this.findRoot(base);
     const size = (this.sizesByRoot.get(root) ?? 1) + (this.sizesByRoot.get(derivative) ?? 1);
     if (root === derivative || size > MAXIMUM_FAMILY_SIZE) return;

@@ -14,9 +14,12 @@ export function writeFamilies({ lexicon, writer, sources }: StageContext): void 
     ...finder.listDefinedDerivations(),
     ...finder.listListedDerivations(),
     ...finder.listLearnedDerivations(),
+    ...finder.listRelatedDerivations(),
   ];
   for (const derivation of derivations) forest.addDerivation(derivation);
   for (const members of forest.listFamilies()) {
+    // The adjective and the noun "kitsch" alone are one word, not a family.
+    if (new Set(members.map(({ entry }) => entry.lemma)).size < 2) continue;
     for (const [position, { entry, parent, depth, source }] of members.entries()) {
       writer.insertRow('family_members', {
         entry_key: entry.key,

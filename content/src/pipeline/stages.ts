@@ -8,6 +8,7 @@ import { writeFamilies } from '../families/writeFamilies';
 import { writeUsageNotes } from '../usage-notes/writeUsageNotes';
 import { listProperNouns } from '../proper-nouns/listProperNouns';
 import { writeQuotations } from '../quotations/writeQuotations';
+import { writeRelations } from '../relations/writeRelations';
 import { writeSearchIndexes } from '../search/writeSearchIndexes';
 import { writeTimelines } from '../timelines/writeTimelines';
 import type { ProperNounProvider, Stage } from './types';
@@ -22,6 +23,7 @@ export const STAGES: Stage[] = [
   { name: 'etymologies', run: writeEtymologies },
   { name: 'expressions', run: writeExpressions },
   { name: 'families', run: writeFamilies },
+  { name: 'relations', run: writeRelations },
   { name: 'timelines', run: writeTimelines },
   { name: 'quotations', run: writeQuotations },
   { name: 'cooccurrences', run: writeCooccurrences },

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { isFunctionWord } from '../lexicon/categories';
 import type { Lexicon } from '../lexicon/Lexicon';
 import type { LexiconEntry, LexiconSense } from '../lexicon/types';
@@ -74,7 +75,7 @@ export class DefinitionIndex {
     const entries = this.findEntries(token);
     const prefersNoun = entries.length > 1 && NOUN_MARKER_PATTERN.test(previousToken ?? 'un');
     const noun = prefersNoun && entries.find(({ partOfSpeech }) => partOfSpeech === 'noun');
-    // "Rire aux éclats" starts with a verb, and "un petit chien" has an adjective after the article.
+    // In "un petit chien", the adjective stays an adjective; in "la porte", the verb is the noun.
     const isFormOfVerb = entries[0]?.partOfSpeech === 'verb' && entries[0].lemma !== token;
     return noun && isFormOfVerb ? noun : entries[0];
   }
@@ -90,3 +91,6 @@ export class DefinitionIndex {
     return entries;
   }
 }
+
+/** The stages that read definitions share one index. */
+export const getDefinitionIndex = memoize((lexicon: Lexicon) => new DefinitionIndex(lexicon));

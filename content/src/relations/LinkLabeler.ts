@@ -1,11 +1,12 @@
 import maxBy from 'lodash/maxBy';
 import { abbreviateRegister } from '../lexicon/labels';
-import type { LexiconSense, WordLink } from '../lexicon/types';
+import type { WordLink } from '../lexicon/types';
 import type { LinkGraph } from './LinkGraph';
-import { getRegister, isOffensiveRegister } from './registers';
+import { getRegister, isColloquialRegister, isOffensiveRegister } from './registers';
 import type { Term } from './TermIndex';
 import type { Vocabulary } from './types';
 
+const COMMON_FREQUENCY = 3.2;
 const MENTION_SCORE = 3;
 /** Below this, the first sense is the better guess. */
 const MINIMUM_SENSE_SCORE = 2;
@@ -34,8 +35,14 @@ export class LinkLabeler {
     const register = registers[senseIndex] ?? null;
     if (isOffensiveRegister(register)) return register;
     const linkRegister = link && link.labels.length > 0 ? abbreviateRegister(link.labels) : null;
-    const editedLabel = target.entry.edited ? null : this.editedLabels.get(target.text);
-    return linkRegister ?? editedLabel ?? register;
+    if (linkRegister) return linkRegister;
+    // The match of a minor sense is a guess, which must not mark a common word as dated or regional.
+    const isDoubtful =
+      senseIndex > 0 &&
+      target.entry.frequency >= COMMON_FREQUENCY &&
+      !isColloquialRegister(register);
+    if (isDoubtful) return registers[0] ?? null;
+    return register ?? (isUniform ? this.editedLabels.get(target.text) : null) ?? null;
   }
 
   private listRegisters(term: Term): (string | null)[] {
@@ -51,7 +58,7 @@ export class LinkLabeler {
     const { definitions, meanings, terms } = this.vocabulary;
     const originVector = meanings.getTermVector(origin);
     const originLinks = this.synonyms.getLinks(origin);
-    const scoreSense = (sense: LexiconSense): number => {
+    const scores = target.senses.map((sense) => {
       const words = definitions.listWords(sense);
       let score = 0;
       for (const word of words) {
@@ -60,8 +67,7 @@ export class LinkLabeler {
         else score += originVector.get(word.lemma) ?? 0;
       }
       return score >= MINIMUM_SENSE_SCORE ? score : 0;
-    };
-    const scores = target.senses.map(scoreSense);
+    });
     return maxBy([...scores.keys()], (index) => scores[index]) ?? 0;
   }
 }

@@ -8,6 +8,7 @@ import type { Term } from './TermIndex';
 /** The weight of each lemma. */
 export type WordVector = Map<string, number>;
 
+const MAIN_SENSE_COUNT = 3;
 const MARGINAL_SENSE_WEIGHT = 0.6;
 /** A word or a sense at index 10 weighs half as much as the first. */
 const POSITION_DECAY = 0.1;
@@ -23,6 +24,7 @@ export function multiplyVectors(first: WordVector, second: WordVector): number {
 export class MeaningIndex {
   private readonly senseCounts = new Map<string, number>();
   private readonly vectorsByTerm = new Map<Term, WordVector>();
+  private readonly mainVectorsByTerm = new Map<Term, WordVector>();
   private totalSenseCount = 0;
 
   constructor(
@@ -50,18 +52,30 @@ export class MeaningIndex {
     return new Map(weights.map(([lemma, weight]) => [lemma, weight / length]));
   }
 
-  /** Gives each word its highest weight over the senses of `term`. */
   getTermVector(term: Term): WordVector {
-    let vector = this.vectorsByTerm.get(term);
-    if (vector) return vector;
-    vector = new Map();
-    for (const [index, sense] of term.senses.entries()) {
+    const vector = this.vectorsByTerm.get(term) ?? this.mergeSenses(term.senses);
+    this.vectorsByTerm.set(term, vector);
+    return vector;
+  }
+
+  /** Like `getTermVector`, without the minor senses. */
+  getMainVector(term: Term): WordVector {
+    if (term.senses.length <= MAIN_SENSE_COUNT) return this.getTermVector(term);
+    const vector =
+      this.mainVectorsByTerm.get(term) ?? this.mergeSenses(term.senses.slice(0, MAIN_SENSE_COUNT));
+    this.mainVectorsByTerm.set(term, vector);
+    return vector;
+  }
+
+  /** Gives each word its highest weight over `senses`. */
+  private mergeSenses(senses: LexiconSense[]): WordVector {
+    const vector: WordVector = new Map();
+    for (const [index, sense] of senses.entries()) {
       const factor = (isMarginal(sense) ? MARGINAL_SENSE_WEIGHT : 1) / (1 + index * POSITION_DECAY);
       for (const [lemma, weight] of this.createSenseVector(sense)) {
         vector.set(lemma, Math.max(weight * factor, vector.get(lemma) ?? 0));
       }
     }
-    this.vectorsByTerm.set(term, vector);
     return vector;
   }
 }

@@ -14,6 +14,7 @@ export interface Term {
 }
 
 function formatPronominalVerb({ lemma, verbProfile }: LexiconEntry): string {
+  if (verbProfile?.hasPronominalEn) return `s’en ${lemma}`;
   const isElided = /^[aeiouyh]/.test(normalizeText(lemma)) && !verbProfile?.hasAspiratedH;
   return `${isElided ? 's’' : 'se '}${lemma}`;
 }
@@ -41,16 +42,17 @@ function createTerms(entry: LexiconEntry): Term[] {
 
 export class TermIndex {
   readonly terms: Term[];
-  private readonly termsByEntry: Map<LexiconEntry, Term[]>;
+  /** Indexed by key, from 0. */
+  private readonly termsByEntry: Term[][];
 
   constructor(private readonly lexicon: Lexicon) {
-    this.termsByEntry = new Map(lexicon.entries.map((entry) => [entry, createTerms(entry)]));
-    this.terms = [...this.termsByEntry.values()].flat();
+    this.termsByEntry = lexicon.entries.map(createTerms);
+    this.terms = this.termsByEntry.flat();
   }
 
   /** Returns the plain term, then the pronominal term of a verb that has both. */
   listTerms(entry: LexiconEntry): Term[] {
-    return this.termsByEntry.get(entry) ?? [];
+    return this.termsByEntry[entry.key - 1] ?? [];
   }
 
   getTerm(entry: LexiconEntry, isPronominal = false): Term {

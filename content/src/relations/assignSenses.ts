@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import type { LexiconSense, Section, WordLink } from '../lexicon/types';
 import type { LinkGraph } from './LinkGraph';
 import { multiplyVectors } from './MeaningIndex';
@@ -9,6 +8,12 @@ import type { Vocabulary } from './types';
 /** The best sense must score this many times the second. */
 const MINIMUM_MARGIN = 1.8;
 const MINIMUM_SCORE = 1;
+/** A word of an edited sense must be able to stand in its example. */
+const MINIMUM_EDITED_SCORE = 1.5;
+const MINIMUM_EDITED_SEED_COUNT = 2;
+/** A word with many senses has links to the seeds through several of them. */
+const POLYSEMOUS_SENSE_COUNT = 12;
+const POLYSEMOUS_FACTOR = 0.6;
 /** A definition similarity of 0.4 is enough on its own. */
 const SIMILARITY_WEIGHT = 2.5;
 const SEED_WEIGHT = 0.5;
@@ -27,10 +32,9 @@ function selectClearBest<Item>(
   getScore: (item: Item) => number,
   minimumScore: number,
 ): Item | undefined {
-  const [best, second] = sortBy(
-    items.map((item) => ({ item, score: getScore(item) })),
-    ({ score }) => -score,
-  );
+  const [best, second] = items
+    .map((item) => ({ item, score: getScore(item) }))
+    .sort((first, other) => other.score - first.score);
   return best && best.score >= Math.max(minimumScore, (second?.score ?? 0) * MINIMUM_MARGIN)
     ? best.item
     : undefined;
@@ -56,6 +60,10 @@ export function findDesignatedSense(
   );
 }
 
+function countSeedLinks(candidate: Term, { seeds }: SenseProfile): number {
+  return seeds.filter(({ term, graph }) => graph.hasLink(candidate, term)).length;
+}
+
 /** Returns the one sense that `candidate` clearly belongs to, if there is one. */
 export function selectSense(
   candidate: Term,
@@ -64,16 +72,23 @@ export function selectSense(
   { meanings }: Vocabulary,
 ): LexiconSense | undefined {
   const candidateVector = meanings.getTermVector(candidate);
-  const scoreProfile = ({ vector, seeds }: SenseProfile): number => {
-    const linkCount = seeds.filter(({ term, graph }) => graph.hasLink(candidate, term)).length;
-    // Links to a few of many seeds show a neighbouring meaning, not the same one.
-    const seedScore =
-      linkCount * SEED_WEIGHT * Math.min(1, (2.5 * linkCount) / (seeds.length || 1));
-    const { lemma } = origin.entry;
-    const similarity =
-      multiplyVectors(vector, candidateVector) -
-      (vector.get(lemma) ?? 0) * (candidateVector.get(lemma) ?? 0);
-    return seedScore + similarity * SIMILARITY_WEIGHT;
-  };
-  return selectClearBest(profiles, scoreProfile, MINIMUM_SCORE)?.sense;
+  const { lemma, edited } = origin.entry;
+  const factor = candidate.senses.length >= POLYSEMOUS_SENSE_COUNT ? POLYSEMOUS_FACTOR : 1;
+  const best = selectClearBest(
+    profiles,
+    (profile) => {
+      const { vector, seeds } = profile;
+      const linkCount = countSeedLinks(candidate, profile);
+      // Links to a few of many seeds show a neighbouring meaning, not the same one.
+      const seedShare = Math.min(1, (2 * linkCount) / (seeds.length || 1));
+      const similarity =
+        multiplyVectors(vector, candidateVector) -
+        (vector.get(lemma) ?? 0) * (candidateVector.get(lemma) ?? 0);
+      return (linkCount * seedShare * SEED_WEIGHT + similarity * SIMILARITY_WEIGHT) * factor;
+    },
+    edited ? MINIMUM_EDITED_SCORE : MINIMUM_SCORE,
+  );
+  return best && (!edited || countSeedLinks(candidate, best) >= MINIMUM_EDITED_SEED_COUNT)
+    ? best.sense
+    : undefined;
 }

@@ -2,14 +2,15 @@ import { appendToGroup } from '../collections';
 import type { LexiconEntry } from '../lexicon/types';
 import { LinkCollector } from './LinkCollector';
 import { EVIDENCE, LinkGraph } from './LinkGraph';
+import type { Link } from './LinkGraph';
 import type { NetworkLink } from './networks/types';
 import type { Term } from './TermIndex';
 import type { Vocabulary } from './types';
-import { isGenderPair } from './wordShapes';
+import { isGenderPair, shareAffix } from './wordShapes';
 
 /** A path is an attested antonym of a close synonym of either word. */
-const MINIMUM_INFERRED_PATH_COUNT = 3;
-const MINIMUM_JEUXDEMOTS_PATH_COUNT = 1;
+const MINIMUM_INFERRED_PATH_COUNT = 4;
+const MINIMUM_JEUXDEMOTS_PATH_COUNT = 2;
 const MINIMUM_SYNONYM_SCORE = 1.5;
 const ATTESTED_SCORE = 10;
 const NEGATED_WORD_PATTERN =
@@ -31,17 +32,27 @@ function listCloseSynonyms(term: Term, synonyms: LinkGraph): Term[] {
   );
 }
 
-/** Returns, for each possible antonym of `term`, the middle word of each path that reaches it. */
-function findPaths(term: Term, attested: LinkGraph, synonyms: LinkGraph): Map<Term, Term[]> {
-  const paths = new Map<Term, Term[]>();
-  for (const antonym of attested.getLinks(term).keys()) {
-    for (const target of listCloseSynonyms(antonym, synonyms))
-      appendToGroup(paths, target, antonym);
+/** Returns, for each possible antonym of `term`, the attested link of each path that reaches it. */
+function findPaths(term: Term, attested: LinkGraph, synonyms: LinkGraph): Map<Term, Link[]> {
+  const paths = new Map<Term, Link[]>();
+  for (const [antonym, link] of attested.getLinks(term)) {
+    if (!paths.has(antonym)) paths.set(antonym, []);
+    for (const target of listCloseSynonyms(antonym, synonyms)) appendToGroup(paths, target, link);
   }
   for (const synonym of listCloseSynonyms(term, synonyms)) {
-    for (const target of attested.getLinks(synonym).keys()) appendToGroup(paths, target, synonym);
+    for (const [target, link] of attested.getLinks(synonym)) appendToGroup(paths, target, link);
   }
   return paths;
+}
+
+function getMinimumPathCount(first: LexiconEntry, second: LexiconEntry, evidence: number): number {
+  if (evidence === 0) return MINIMUM_INFERRED_PATH_COUNT;
+  if (evidence === EVIDENCE.jeuxDeMots) return MINIMUM_JEUXDEMOTS_PATH_COUNT;
+  const hasOneSource = evidence === EVIDENCE.wiktionary || evidence === EVIDENCE.lexicalNetwork;
+  // The sources also oppose things that merely differ, such as "table" and "buffet".
+  const mayBeContrast =
+    first.partOfSpeech === 'noun' || first.edited !== null || second.edited !== null;
+  return Number(hasOneSource && mayBeContrast && !shareAffix(first, second));
 }
 
 export function buildAntonymGraph(
@@ -54,34 +65,24 @@ export function buildAntonymGraph(
   collector.addDefinitionLinks(listNegatedWords);
   collector.addNetworkLinks(networkLinks.filter(({ relation }) => relation === 'antonym'));
   const candidates = collector.graph;
-  const isContradicted = (first: Term, second: Term): boolean =>
-    synonyms.hasLink(first, second) || isGenderPair(first.entry, second.entry);
 
   const graph = new LinkGraph();
-  for (const [first, second, link] of candidates.listLinks()) {
-    const isAttested = link.evidence !== EVIDENCE.jeuxDeMots && !isContradicted(first, second);
-    if (isAttested || link.evidence & EVIDENCE.edited) {
-      graph.setLink(first, second, { ...link, score: ATTESTED_SCORE });
-    }
-  }
   for (const term of vocabulary.terms.terms) {
-    for (const [target, middleTerms] of findPaths(term, candidates, synonyms)) {
-      if (target.entry.key < term.entry.key || isContradicted(term, target)) continue;
-      const pathCount = middleTerms.length;
-      const attestedLink = graph.getLinks(term).get(target);
+    for (const [target, paths] of findPaths(term, candidates, synonyms)) {
+      if (target.entry.key < term.entry.key) continue;
       const link = candidates.getLinks(term).get(target);
-      if (attestedLink) attestedLink.score += pathCount;
-      else if (pathCount >= (link ? MINIMUM_JEUXDEMOTS_PATH_COUNT : MINIMUM_INFERRED_PATH_COUNT)) {
-        const [middle = term] = middleTerms;
-        const origin =
-          link ?? candidates.getLinks(middle).get(term) ?? candidates.getLinks(middle).get(target);
-        if (origin)
-          graph.setLink(term, target, {
-            evidence: link?.evidence ?? 0,
-            source: origin.source,
-            score: pathCount,
-          });
-      }
+      const evidence = link?.evidence ?? 0;
+      const source = (link ?? paths[0])?.source;
+      if (!source || paths.length < getMinimumPathCount(term.entry, target.entry, evidence))
+        continue;
+      const isContradicted =
+        synonyms.hasLink(term, target) || isGenderPair(term.entry, target.entry);
+      if (isContradicted && !(evidence & EVIDENCE.edited)) continue;
+      graph.setLink(term, target, {
+        evidence,
+        source,
+        score: paths.length + (link ? ATTESTED_SCORE : 0),
+      });
     }
   }
   return graph;

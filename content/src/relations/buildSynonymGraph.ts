@@ -11,10 +11,10 @@ import type { Term, TermIndex } from './TermIndex';
 import type { Vocabulary } from './types';
 import { isGenderPair, isNarrowerCompound } from './wordShapes';
 
-const MINIMUM_SCORE = 0.3;
-/** Applies to a link that only a definition gives, between two polysemous words. */
-const MINIMUM_GLOSS_SCORE = -1;
-const DICTIONARY_BONUS = 2;
+const MINIMUM_SCORE = 0.5;
+/** Between two polysemous words, a dictionary's link may rest on a marginal sense of each. */
+const MINIMUM_DICTIONARY_SCORE = -1.5;
+export const DICTIONARY_BONUS = 2;
 const MINIMUM_SIBLING_SIMILARITY = 0.25;
 const MAXIMUM_GLOSS_LENGTH = 120;
 const CROSS_REFERENCE_PATTERN = /^(?:synonyme|autre (?:nom|dénomination)) d(?:e l[a’] ?|e |u |’)/;
@@ -35,9 +35,10 @@ function listGlossWords(definition: string, entry: LexiconEntry, terms: TermInde
 function isAccepted(first: Term, second: Term, { evidence, score }: Link): boolean {
   if (evidence & EVIDENCE.edited) return true;
   if (isGenderPair(first.entry, second.entry)) return false;
-  if (evidence & EVIDENCE.wiktionary) return true;
-  if (evidence & EVIDENCE.definition) {
-    return score >= MINIMUM_GLOSS_SCORE || first.senses.length === 1 || second.senses.length === 1;
+  if (evidence & DICTIONARY_EVIDENCE) {
+    return (
+      score >= MINIMUM_DICTIONARY_SCORE || Math.min(first.senses.length, second.senses.length) <= 2
+    );
   }
   return (
     score >= MINIMUM_SCORE &&

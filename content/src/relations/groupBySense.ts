@@ -74,7 +74,7 @@ function assignWords(
       if (sense) appendToGroup(wordsBySense, sense, candidate);
       else unassigned.push(candidate);
     }
-    const profiles = (hasSenseGroups ? senses : []).map((sense) => ({
+    const profiles = (hasSenseGroups && unassigned.length > 0 ? senses : []).map((sense) => ({
       sense,
       vector: relation === 'synonyms' ? meanings.createSenseVector(sense) : new Map(),
       seeds: [
@@ -85,17 +85,10 @@ function assignWords(
         })),
       ],
     }));
-    // An edited sense without a word has none that can stand in its example.
-    const closedSenses = entry.edited
-      ? senses.filter((sense) => !wordsBySense.get(sense)?.length)
-      : [];
+
     for (const candidate of unassigned) {
       const sense = selectSense(candidate.term, origin, profiles, graphs.vocabulary);
-      appendToGroup(
-        wordsBySense,
-        sense && !closedSenses.includes(sense) ? sense : origin,
-        candidate,
-      );
+      appendToGroup(wordsBySense, sense ?? origin, candidate);
     }
   }
   return wordsBySense;

@@ -1,7 +1,7 @@
-import sortBy from 'lodash/sortBy';
 import type { LexiconSense, Section, WordLink } from '../lexicon/types';
 import { findDesignatedSense } from './assignSenses';
-import { EVIDENCE } from './LinkGraph';
+import { DICTIONARY_BONUS } from './buildSynonymGraph';
+import { DICTIONARY_EVIDENCE, EVIDENCE } from './LinkGraph';
 import type { Link, LinkGraph } from './LinkGraph';
 import type { LinkLabeler } from './LinkLabeler';
 import { getMainRegister, hasSlurSense, isGroupName, isOffensiveRegister } from './registers';
@@ -13,6 +13,9 @@ const FREQUENCY_WEIGHT = 0.8;
 const MARKED_WORD_PENALTY = 2;
 /** Zipf scale. An obscure word is offered only under another uncommon word. */
 const OBSCURE_FREQUENCY = 1.6;
+const MINIMUM_EDITED_FREQUENCY = 1.8;
+/** A dictionary's link that nothing corroborates rests on a minor sense of an edited entry. */
+const MINIMUM_EDITED_SYNONYM_SCORE = DICTIONARY_BONUS - 0.7;
 const FAMILIAR_FREQUENCY = 3.5;
 const STANDARD_LABELS = [null, 'litt.', 'sout.', 'fam.'];
 
@@ -41,16 +44,19 @@ function indexSourceLinks(origin: Term, relation: SenseRelation): Map<string, [W
 
 /** A slur is offered only under another slur, and a neutral word never leads to a slur's target. */
 function isSlurLink(origin: Term, word: RelatedWord, labeler: LinkLabeler): boolean {
-  if (getMainRegister(origin.entry) === 'injur.') return false;
-  if (word.label === 'injur.') return true;
-  if (isGroupName(origin.entry)) return word.label !== null || hasSlurSense(word.term.entry);
-  return isGroupName(word.term.entry) && labeler.getLabel(word.term, origin) === 'injur.';
+  const isSlur =
+    word.label === 'injur.' ||
+    (isGroupName(origin.entry) &&
+      (word.label !== null || word.term.entry.isRare || hasSlurSense(word.term.entry))) ||
+    (isGroupName(word.term.entry) && labeler.getLabel(word.term, origin) === 'injur.');
+  return isSlur && getMainRegister(origin.entry) !== 'injur.';
 }
 
 function isWorthShowing(origin: Term, { term, label }: RelatedWord, link: Link): boolean {
   const isObscure = term.entry.frequency < OBSCURE_FREQUENCY && !STANDARD_LABELS.includes(label);
   if (link.evidence === 0 && isOffensiveRegister(label)) return origin.entry.isOffensive;
   if (origin.entry.frequency < FAMILIAR_FREQUENCY) return true;
+  if (origin.entry.edited && term.entry.frequency < MINIMUM_EDITED_FREQUENCY) return false;
   // Wiktionnaire glosses much slang with a common word, which does not list it in return.
   const isOnlyGloss = link.evidence === EVIDENCE.definition;
   return !isObscure && !(isOnlyGloss && !STANDARD_LABELS.includes(label));
@@ -65,6 +71,8 @@ export function listCandidates(
   const { vocabulary, labeler } = graphs;
   const sourceLinks = indexSourceLinks(origin, relation);
   const scoredCandidates = [...graphs[relation].getLinks(origin)].flatMap(([term, link]) => {
+    const isWeak = link.evidence & DICTIONARY_EVIDENCE && link.score < MINIMUM_EDITED_SYNONYM_SCORE;
+    if (isWeak && origin.entry.edited) return [];
     const sourceLink = sourceLinks.get(term.text);
     const label = labeler.getLabel(origin, term, sourceLink?.[0]);
     const candidate = {
@@ -80,7 +88,8 @@ export function listCandidates(
     const frequency = Math.min(term.entry.frequency, FAMILIAR_FREQUENCY);
     return { candidate, score: link.score + frequency * FREQUENCY_WEIGHT - penalty };
   });
-  return sortBy(scoredCandidates, ({ score }) => -score)
+  return scoredCandidates
+    .sort((first, second) => second.score - first.score)
     .slice(0, MAXIMUM_CANDIDATE_COUNT)
     .map(({ candidate }) => candidate);
 }

@@ -6,21 +6,33 @@ const OFFENSIVE_REGISTERS = ['péj.', 'vulg.', 'injur.'];
 
 /** Slurs whose senses the sources leave unlabelled, or label as merely familiar or dated. */
 const SLUR_PATTERN =
-  /(?:^|[ ’-])(?:nègres?|négresses?|négros?|négrillon\p{L}*|négroïdes?|bougnoul\p{L}*|bicots?|youpin\p{L}*|youtres?|chinetoques?|niakoués?|bamboulas?|moricaude?s?|pédés?|tarlouzes?|tantouzes?|gouin\p{L}+|travelos?|mongolien(?:ne)?s?|romanichel\p{L}*|boches?|ritale?s?|polaks?)(?:$|[ ,-])/u;
+  /(?:^|[ ’-])(?:nègres?|négresses?|négros?|négrillon\p{L}*|négroïdes?|bougnoul\p{L}*|bicots?|youpin\p{L}*|youtres?|chinetoques?|niakoués?|bamboulas?|moricaude?s?|pédés?|pédégouines?|moukères?|tarlouzes?|tantouzes?|gouin\p{L}+|travelos?|mongolien(?:ne)?s?|romanichel\p{L}*|boches?|ritale?s?|polaks?)(?:$|[ ,-])/u;
 
-/** A definition that names people by origin, religion, sexuality or disability. */
-const GROUP_DEFINITION_PATTERN =
-  /^(?:(?:Personne|Homme|Femme|Individu|Jeune|Enfant|Soldat)s? (?:d’origine |de (?:race|couleur|peau|type|confession|religion) |à la peau |originaire )?)?(?:arabe|maghrébin|nord-africain|africain|noire?(?![\p{L}]| [dq])|juif|juive|israélite|musulman|asiatique|chinois|allemand|italien|portugais|gitan|tsigane|tzigane|métis|homosexuel|lesbienne|transgenre|transsexuel|travesti|efféminé|handicapé|trisomique|immigré)/iu;
+/** Groups of people by origin, religion, sexuality or disability. */
+const GROUP = `(?:${`arabe maghrébin nord-africain africain noir juif juive israélite musulman asiatique
+  chinois allemand italien portugais gitan tsigane tzigane rom métis homosexuel gay lesbienne
+  bisexuel transgenre transsexuel travesti efféminé handicapé trisomique immigré`
+  .split(/\s+/)
+  .join('|')})(?:[lns]?e)?s?`;
+const GROUP_NAME_PATTERN = new RegExp(`^(?:${GROUP}|femme|fille|homosexualité)$`, 'iu');
+const GROUP_DEFINITION_PATTERN = new RegExp(
+  `^(?:(?:personne|homme|femme|individu|jeune|enfant|soldat)s? (?:d’origine |de (?:race|couleur|peau|type|confession|religion) |à la peau )?)?${GROUP}(?!\\p{L})`,
+  'iu',
+);
 
 export function isOffensiveRegister(register: string | null): boolean {
   return register !== null && OFFENSIVE_REGISTERS.includes(register);
+}
+
+export function isColloquialRegister(register: string | null): boolean {
+  return register === 'fam.' || register === 'pop.' || register === 'arg.';
 }
 
 /** Returns the abbreviated register of `entry` in `sense`. A slur is always "injur.". */
 export function getRegister(entry: LexiconEntry, sense: LexiconSense | undefined): string | null {
   if (SLUR_PATTERN.test(entry.lemma)) return 'injur.';
   const register = sense && sense.labels.length > 0 ? abbreviateRegister(sense.labels) : null;
-  const isColloquial = isOffensiveRegister(register) || /^(?:arg|pop|fam)\.$/.test(register ?? '');
+  const isColloquial = isOffensiveRegister(register) || isColloquialRegister(register);
   if (isColloquial && GROUP_DEFINITION_PATTERN.test(sense?.definition ?? '')) return 'injur.';
   return entry.isOffensive && !isOffensiveRegister(register) ? 'vulg.' : register;
 }
@@ -31,7 +43,7 @@ export function getMainRegister(entry: LexiconEntry): string | null {
 
 /** True for a neutral name of a group of people, such as "juif" or "homosexuel". */
 export function isGroupName(entry: LexiconEntry): boolean {
-  return entry.partOfSpeech !== 'verb' && GROUP_DEFINITION_PATTERN.test(entry.lemma);
+  return GROUP_NAME_PATTERN.test(entry.lemma);
 }
 
 export function hasSlurSense(entry: LexiconEntry): boolean {

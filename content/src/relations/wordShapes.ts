@@ -1,11 +1,25 @@
 import type { LexiconEntry } from '../lexicon/types';
 
+const SHARED_PREFIX_LENGTH = 4;
+const SHARED_SUFFIX_LENGTH = 5;
 const GENDER_ENDING_PATTERN = /(?:trice|teur|teuse|euse|eur|esse|ère|er|ive|if|woman|man|[nt]?e)$/;
 
 export function countCommonLetters(first: string, second: string): number {
   let count = 0;
   while (count < first.length && first[count] === second[count]) count++;
   return count;
+}
+
+/** True for "monocouche" and "multicouche", or "néophile" and "néophobe". */
+export function shareAffix(
+  { lemma: first }: LexiconEntry,
+  { lemma: second }: LexiconEntry,
+): boolean {
+  const suffixLength = Math.min(SHARED_SUFFIX_LENGTH, first.length, second.length);
+  return (
+    countCommonLetters(first, second) >= SHARED_PREFIX_LENGTH ||
+    first.endsWith(second.slice(-suffixLength))
+  );
 }
 
 /** "musicien" and "musicienne" are neither synonyms nor antonyms. */

@@ -7,7 +7,7 @@ import type { StageContext } from '../pipeline/types';
 import { collectAnalogies } from './analogies/collectAnalogies';
 import { buildAntonymGraph } from './buildAntonymGraph';
 import { buildSynonymGraph } from './buildSynonymGraph';
-import { DefinitionIndex } from './DefinitionIndex';
+import { getDefinitionIndex } from './DefinitionIndex';
 import { reportUnresolvedLinks } from './editedLinks';
 import { groupBySense } from './groupBySense';
 import { LinkLabeler } from './LinkLabeler';
@@ -49,7 +49,7 @@ function writeGroups(
 /** Writes the synonyms, antonyms and analogies. Run it after `families`. */
 export function writeRelations({ lexicon, writer, sources, reportDefect }: StageContext): void {
   reportUnresolvedLinks(lexicon, reportDefect);
-  const definitions = new DefinitionIndex(lexicon);
+  const definitions = getDefinitionIndex(lexicon);
   const meanings = new MeaningIndex(lexicon.entries, definitions);
   const vocabulary = { lexicon, terms: new TermIndex(lexicon), definitions, meanings };
   const networkLinks = readNetworks(sources);

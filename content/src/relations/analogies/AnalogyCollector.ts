@@ -8,7 +8,7 @@ import { getMainRegister, isGroupName, isOffensiveRegister } from '../registers'
 import type { Term } from '../TermIndex';
 import type { RelatedWord, WordGroup } from '../types';
 import { isGenderPair } from '../wordShapes';
-import { THEMES } from './themes';
+import { selectThemeByCategory, THEMES } from './themes';
 
 const THEME_ORDER: string[] = Object.values(THEMES);
 const MAXIMUM_GROUP_SIZE = 20;
@@ -23,6 +23,10 @@ export interface Analogy {
   /** From 0 to 1. A word stays under the theme for which its confidence is highest. */
   confidence: number;
   source: SourceName;
+}
+
+function getRank({ confidence, term }: Analogy): number {
+  return confidence + term.entry.frequency * FREQUENCY_WEIGHT;
 }
 
 function getThemeRank(theme: string): number {
@@ -40,13 +44,16 @@ export class AnalogyCollector {
   private readonly editedGroups = new Map<LexiconEntry, WordGroup[]>();
   private readonly analogies = new Map<LexiconEntry, Analogy[]>();
   private readonly registers: (string | null)[];
+  private readonly groupNames: Set<LexiconEntry>;
 
   /** `familyKeys` maps an entry's key to its family's. */
   constructor(
     private readonly graphs: RelationGraphs,
     private readonly familyKeys: Map<number, number>,
   ) {
-    this.registers = graphs.vocabulary.lexicon.entries.map(getMainRegister);
+    const { entries } = graphs.vocabulary.lexicon;
+    this.registers = entries.map(getMainRegister);
+    this.groupNames = new Set(entries.filter(isGroupName));
   }
 
   addEditedGroup(origin: LexiconEntry, group: WordGroup): void {
@@ -54,7 +61,26 @@ export class AnalogyCollector {
   }
 
   addAnalogy(origin: LexiconEntry, analogy: Analogy): void {
+    // What the sources associate with a group of people is too often a stereotype.
+    if (
+      analogy.source !== 'lutrin' &&
+      (this.groupNames.has(origin) || this.groupNames.has(analogy.term.entry))
+    )
+      return;
     if (this.isUseful(origin, analogy.term)) appendToGroup(this.analogies, origin, analogy);
+  }
+
+  /** `themes` are those of `second` under `first`, then the reverse. Default: by category. */
+  addPair(
+    first: Term,
+    second: Term,
+    themes: (string | undefined)[],
+    { confidence, source }: Pick<Analogy, 'confidence' | 'source'>,
+  ): void {
+    const theme = themes[0] ?? selectThemeByCategory(first.entry, second.entry);
+    const backwardTheme = themes[1] ?? selectThemeByCategory(second.entry, first.entry);
+    this.addAnalogy(first.entry, { term: second, theme, confidence, source });
+    this.addAnalogy(second.entry, { term: first, theme: backwardTheme, confidence, source });
   }
 
   /** Shows each word once. */
@@ -64,13 +90,12 @@ export class AnalogyCollector {
       editedGroups.flatMap(({ words }) => words.map(({ term }) => term.entry.lemma)),
     );
     const wordsByTheme = new Map<string, RelatedWord[]>();
-    const analogies = sortBy(
-      this.analogies.get(origin),
-      ({ confidence, term }) => -confidence - term.entry.frequency * FREQUENCY_WEIGHT,
+    const analogies = (this.analogies.get(origin) ?? []).sort(
+      (first, second) => getRank(second) - getRank(first),
     );
     for (const { term, theme, source } of analogies) {
       const { lemma, key } = term.entry;
-      if (shownLemmas.has(lemma)) continue;
+      if (shownLemmas.has(lemma) || this.isShownElsewhere(origin, term)) continue;
       shownLemmas.add(lemma);
       const label = this.registers[key - 1] ?? null;
       appendToGroup(wordsByTheme, theme, { term, text: term.text, label, source });
@@ -85,26 +110,28 @@ export class AnalogyCollector {
     return [...editedGroups, ...groups];
   }
 
-  /** Rejects what another dictionary shows, and what must not be volunteered. */
-  private isUseful(origin: LexiconEntry, target: Term): boolean {
-    const { synonyms, antonyms, vocabulary } = this.graphs;
-    const { entry } = target;
-    if (entry.frequency < Math.min(USEFUL_FREQUENCY, origin.frequency - MAXIMUM_FREQUENCY_GAP)) {
-      return false;
-    }
-    const familyKey = this.familyKeys.get(origin.key);
-    const originTerm = vocabulary.terms.getTerm(origin);
+  /** Rejects what must not be volunteered, and what a reader of `origin` would not know. */
+  private isUseful(origin: LexiconEntry, { entry }: Term): boolean {
+    const register = this.registers[entry.key - 1] ?? null;
     return (
+      entry.frequency >= Math.min(USEFUL_FREQUENCY, origin.frequency - MAXIMUM_FREQUENCY_GAP) &&
       entry.lemma !== origin.lemma &&
       isLinkable(origin) &&
       isLinkable(entry) &&
-      !isOffensiveRegister(this.registers[entry.key - 1] ?? null) &&
       this.registers[origin.key - 1] !== 'injur.' &&
-      (familyKey === undefined || familyKey !== this.familyKeys.get(entry.key)) &&
-      !synonyms.hasLink(originTerm, target) &&
-      !antonyms.hasLink(originTerm, target) &&
-      !isGenderPair(origin, entry) &&
-      !(this.registers[entry.key - 1] && isGroupName(origin))
+      !isOffensiveRegister(register)
+    );
+  }
+
+  private isShownElsewhere(origin: LexiconEntry, target: Term): boolean {
+    const { synonyms, antonyms, vocabulary } = this.graphs;
+    const familyKey = this.familyKeys.get(origin.key);
+    const originTerm = vocabulary.terms.getTerm(origin);
+    return (
+      (familyKey !== undefined && familyKey === this.familyKeys.get(target.entry.key)) ||
+      synonyms.hasLink(originTerm, target) ||
+      antonyms.hasLink(originTerm, target) ||
+      isGenderPair(origin, target.entry)
     );
   }
 }

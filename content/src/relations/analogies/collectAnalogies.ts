@@ -18,7 +18,8 @@ export function collectAnalogies(
   addWiktionaryAnalogies(collector, vocabulary);
   addNetworkAnalogies(collector, vocabulary, networkLinks);
   const mainSenses = listMainSenses(vocabulary);
+
   addDefinitionAnalogies(collector, vocabulary, mainSenses);
-  addSimilarSenses(collector, vocabulary, mainSenses);
+  addSimilarSenses(collector, mainSenses);
   return collector;
 }

@@ -1,29 +1,46 @@
 import type { LexiconEntry } from '../../lexicon/types';
+import { multiplyVectors } from '../MeaningIndex';
 import type { Vocabulary } from '../types';
 import type { AnalogyCollector } from './AnalogyCollector';
 import type { MainSense } from './mainSenses';
-import { selectThemeByCategory, THEMES } from './themes';
+import { THEMES } from './themes';
 
-const CONFIDENCE = { genus: 0.7, domain: 0.65, keyword: 0.3 };
-const MINIMUM_KEYWORD_WEIGHT = 0.33;
-/** A word with more senses may be used in any of them. */
-const MAXIMUM_KEYWORD_SENSE_COUNT = { noun: 6, other: 2 };
+const CONFIDENCE = { genus: 0.55, domain: 0.65, keyword: 0.3 };
+const MINIMUM_KEYWORD_WEIGHT = 0.28;
+/** From this weight, a specific noun needs no other agreement with the definition. */
+const DOMINANT_KEYWORD_WEIGHT = 0.45;
+const MAXIMUM_SPECIFIC_DEFINITION_COUNT = 120;
+const MAXIMUM_SPECIFIC_SENSE_COUNT = 4;
+const MINIMUM_AGREEMENT = 0.07;
 
 /** A definition that starts with one of these does not name a kind of it. */
 const FALSE_GENERA = new Set(
   `membre unité groupe famille variété race suite série absence manque étude pièce élément objet
   point côté bout portion morceau moitié quantité nombre ordre classe système moyen façon mode
   femme homme individu corps lieu endroit cas acte effet produit base tête pied tour coup champ
-  ligne sujet titre début fin reste usage emploi mise prise perte excès défaut degré niveau`.split(
-    /\s+/,
-  ),
+  ligne sujet titre début fin reste usage emploi mise prise perte excès défaut degré niveau spécialité signe société
+  formation`.split(/\s+/),
 );
 
-function isUnambiguous(word: LexiconEntry, { terms }: Vocabulary): boolean {
-  const senseCount = word.edited?.senses.length ?? terms.getTerm(word).senses.length;
-  const { noun, other } = MAXIMUM_KEYWORD_SENSE_COUNT;
-  if (word.partOfSpeech === 'adverb' || (word.edited && word.partOfSpeech !== 'noun')) return false;
-  return senseCount <= (word.partOfSpeech === 'noun' ? noun : other) / (word.edited ? 2 : 1);
+/** A keyword is prominent in the definition, and is either specific or itself defined alike. */
+function isKeyword(
+  word: LexiconEntry,
+  { vector }: MainSense,
+  { terms, meanings }: Vocabulary,
+): boolean {
+  const weight = vector.get(word.lemma) ?? 0;
+  if (weight < MINIMUM_KEYWORD_WEIGHT || word.partOfSpeech === 'adverb') return false;
+  if (FALSE_GENERA.has(word.lemma) || (word.edited && word.partOfSpeech !== 'noun')) return false;
+  const term = terms.getTerm(word);
+  const isSpecific =
+    word.partOfSpeech === 'noun' &&
+    term.senses.length <= MAXIMUM_SPECIFIC_SENSE_COUNT &&
+    meanings.countSenses(word.lemma) <= MAXIMUM_SPECIFIC_DEFINITION_COUNT;
+  if (isSpecific && weight >= DOMINANT_KEYWORD_WEIGHT) return true;
+  const wordVector = meanings.getMainVector(term);
+  const agreement =
+    multiplyVectors(vector, wordVector) - weight * (wordVector.get(word.lemma) ?? 0);
+  return agreement >= MINIMUM_AGREEMENT;
 }
 
 function findGenus({ term, sense }: MainSense, words: LexiconEntry[]): LexiconEntry | undefined {
@@ -41,37 +58,26 @@ export function addDefinitionAnalogies(
   vocabulary: Vocabulary,
   mainSenses: MainSense[],
 ): void {
-  const { terms, definitions, meanings } = vocabulary;
-  for (const mainSense of mainSenses.filter(({ isFirst }) => isFirst)) {
-    const { term, sense, domain, source } = mainSense;
-    const addPair = (
-      word: LexiconEntry,
-      theme: string,
-      backwardTheme: string,
-      confidence: number,
-    ): void => {
-      collector.addAnalogy(term.entry, { term: terms.getTerm(word), theme, confidence, source });
-      collector.addAnalogy(word, { term, theme: backwardTheme, confidence, source });
-    };
+  const { terms, definitions } = vocabulary;
+  for (const mainSense of mainSenses) {
+    const { term, sense, vector, domain, source } = mainSense;
     const words = definitions.listWords(sense);
     const genus = findGenus(mainSense, words);
-    if (genus) addPair(genus, THEMES.genera, THEMES.kinds, CONFIDENCE.genus);
-    if (domain) addPair(domain, THEMES.domain, THEMES.vocabulary, CONFIDENCE.domain);
-    const vector = meanings.createSenseVector(sense);
-    for (const word of words) {
-      const weight = vector.get(word.lemma) ?? 0;
-      if (
-        weight < MINIMUM_KEYWORD_WEIGHT ||
-        FALSE_GENERA.has(word.lemma) ||
-        !isUnambiguous(word, vocabulary)
-      )
-        continue;
-      addPair(
-        word,
-        selectThemeByCategory(term.entry, word),
-        selectThemeByCategory(word, term.entry),
-        CONFIDENCE.keyword + weight / 5,
-      );
+    if (genus) {
+      collector.addPair(term, terms.getTerm(genus), [THEMES.genera, THEMES.kinds], {
+        confidence: CONFIDENCE.genus,
+        source,
+      });
+    }
+    if (domain) {
+      collector.addPair(term, terms.getTerm(domain), [THEMES.domain, THEMES.vocabulary], {
+        confidence: CONFIDENCE.domain,
+        source,
+      });
+    }
+    for (const word of words.filter((candidate) => isKeyword(candidate, mainSense, vocabulary))) {
+      const confidence = CONFIDENCE.keyword + (vector.get(word.lemma) ?? 0) / 6;
+      collector.addPair(term, terms.getTerm(word), [], { confidence, source });
     }
   }
 }

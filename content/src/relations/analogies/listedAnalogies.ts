@@ -72,22 +72,12 @@ function addHeadwordLinks(
   links: HeadwordLinks,
 ): void {
   const origin = terms.getTerm(entry);
-  const addPairs = (list: WordLink[], themes?: [forward: string, backward: string]): Term[] =>
+  const addPairs = (list: WordLink[], themes?: string[]): Term[] =>
     list.flatMap(({ word, source }) => {
       const [term] = terms.findTerms(word, themes && entry.partOfSpeech);
       if (!term) return [];
       const confidence = themes ? CONFIDENCE.typed : CONFIDENCE.related;
-      const [theme, backwardTheme] = themes ?? [
-        selectThemeByCategory(entry, term.entry),
-        selectThemeByCategory(term.entry, entry),
-      ];
-      collector.addAnalogy(entry, { term, theme, confidence, source });
-      collector.addAnalogy(term.entry, {
-        term: origin,
-        theme: backwardTheme,
-        confidence: confidence - 0.1,
-        source,
-      });
+      collector.addPair(origin, term, themes ?? [], { confidence, source });
       return term;
     });
   addPairs(links.related);

@@ -1,7 +1,7 @@
 import type { PartOfSpeech } from '@lutrin/lexicon';
 import { multiplyVectors } from '../MeaningIndex';
 import type { NetworkLink, NetworkRelation, NetworkWord } from '../networks/types';
-import { isGroupName } from '../registers';
+
 import type { Term } from '../TermIndex';
 import type { Vocabulary } from '../types';
 import type { AnalogyCollector } from './AnalogyCollector';
@@ -13,8 +13,10 @@ interface RelationRule {
   target?: PartOfSpeech;
   /** Absent: by the category of the word. */
   theme?: string;
-  /** The theme of the origin under the target. */
+  /** The theme of the origin under the target. Absent: by category. */
   backwardTheme?: string;
+  /** A table is "rond", but so are too many things to be listed under "rond". */
+  isOneWay?: boolean;
 }
 
 const NOUNS = { origin: 'noun', target: 'noun' } as const;
@@ -23,13 +25,13 @@ const RULES: Partial<Record<NetworkRelation, RelationRule>> = {
   hyponym: { ...NOUNS, theme: THEMES.kinds, backwardTheme: THEMES.genera },
   part: { ...NOUNS, theme: THEMES.parts },
   whole: NOUNS,
-  location: { target: 'noun', theme: THEMES.places },
+  location: { origin: 'noun', target: 'noun', theme: THEMES.places, isOneWay: true },
   content: { ...NOUNS, theme: THEMES.contents, backwardTheme: THEMES.places },
-  action: { origin: 'noun', target: 'verb' },
-  agent: { origin: 'verb', target: 'noun', theme: THEMES.subjects },
+  action: { origin: 'noun', target: 'verb', isOneWay: true },
+  agent: { origin: 'verb', target: 'noun', theme: THEMES.subjects, isOneWay: true },
   patient: { origin: 'verb', target: 'noun', theme: THEMES.objects },
   instrument: { target: 'noun', theme: THEMES.instruments },
-  quality: { origin: 'noun', target: 'adjective' },
+  quality: { origin: 'noun', target: 'adjective', isOneWay: true },
   cause: {},
   effect: {},
   domain: { target: 'noun' },
@@ -41,9 +43,9 @@ const GENERIC_WORDS = new Set(
   `homme femme fille garçon enfant personne individu humain gens quelqu’un chose objet lieu truc
   être corps père mère ami action vie monde organisme eucaryote vertébré`.split(/\s+/),
 );
-const MINIMUM_SIMILARITY = 0.12;
-const MINIMUM_RELIABLE_SIMILARITY = 0.02;
-const CONFIDENCE = { typed: 0.75, untyped: 0.55, backwardPenalty: 0.15 };
+const MINIMUM_SIMILARITY = 0.13;
+const MINIMUM_RELIABLE_SIMILARITY = 0.07;
+const CONFIDENCE = { typed: 0.7, untyped: 0.5 };
 
 function findTerm(
   word: NetworkWord,
@@ -51,19 +53,8 @@ function findTerm(
   { terms }: Vocabulary,
 ): Term | undefined {
   const [term] = terms.findTerms(word.text, word.partOfSpeech ?? partOfSpeech);
-  if (!term || GENERIC_WORDS.has(term.text) || isGroupName(term.entry)) return undefined;
+  if (!term || GENERIC_WORDS.has(term.text)) return undefined;
   return (partOfSpeech ?? term.entry.partOfSpeech) === term.entry.partOfSpeech ? term : undefined;
-}
-
-/** Returns how much the definitions of two terms agree, or name one another. */
-function measureAgreement(first: Term, second: Term, { meanings }: Vocabulary): number {
-  const firstVector = meanings.getTermVector(first);
-  const secondVector = meanings.getTermVector(second);
-  return (
-    multiplyVectors(firstVector, secondVector) +
-    (firstVector.get(second.entry.lemma) ?? 0) +
-    (secondVector.get(first.entry.lemma) ?? 0)
-  );
 }
 
 /** Keeps the links that the definitions corroborate. */
@@ -77,23 +68,27 @@ export function addNetworkAnalogies(
     const origin = rule && findTerm(link.origin, rule.origin, vocabulary);
     const target = origin && findTerm(link.target, rule.target, vocabulary);
     if (!target) continue;
-    const agreement = measureAgreement(origin, target, vocabulary);
+    const { meanings } = vocabulary;
+    const originVector = link.isReliable
+      ? meanings.getTermVector(origin)
+      : meanings.getMainVector(origin);
+    const targetVector = link.isReliable
+      ? meanings.getTermVector(target)
+      : meanings.getMainVector(target);
+    const mentionWeight =
+      (originVector.get(target.entry.lemma) ?? 0) + (targetVector.get(origin.entry.lemma) ?? 0);
+    const agreement = multiplyVectors(originVector, targetVector) + mentionWeight;
     if (agreement < (link.isReliable ? MINIMUM_RELIABLE_SIMILARITY : MINIMUM_SIMILARITY)) continue;
+    // Players often mistake the type of a link between two related words.
+    const isTyped =
+      rule.theme !== undefined && link.isReliable && (mentionWeight > 0 || rule.isOneWay);
     const { source } = link;
     const confidence =
-      (rule.theme && link.isReliable ? CONFIDENCE.typed : CONFIDENCE.untyped) +
-      Math.min(agreement, 1) / 10;
-    collector.addAnalogy(origin.entry, {
-      term: target,
-      theme: rule.theme ?? selectThemeByCategory(origin.entry, target.entry),
-      confidence,
-      source,
-    });
-    collector.addAnalogy(target.entry, {
-      term: origin,
-      theme: rule.backwardTheme ?? selectThemeByCategory(target.entry, origin.entry),
-      confidence: confidence - CONFIDENCE.backwardPenalty,
-      source,
-    });
+      (isTyped ? CONFIDENCE.typed : CONFIDENCE.untyped) + Math.min(agreement, 1) / 10;
+    const themes = isTyped ? [rule.theme, rule.backwardTheme] : [];
+    if (rule.isOneWay) {
+      const theme = themes[0] ?? selectThemeByCategory(origin.entry, target.entry);
+      collector.addAnalogy(origin.entry, { term: target, theme, confidence, source });
+    } else collector.addPair(origin, target, themes, { confidence, source });
   }
 }

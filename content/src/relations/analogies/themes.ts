@@ -12,9 +12,7 @@ export const THEMES = {
   objects: 'Objets de l’action',
   instruments: 'Instruments',
   places: 'Lieux',
-  causes: 'Causes',
-  effects: 'Effets',
-  wholes: 'Ensembles',
+
   genera: 'Termes génériques',
   domain: 'Domaine',
   vocabulary: 'Vocabulaire',
