@@ -45,7 +45,8 @@ function isLearnedDerivative(derivative: WordProfile, base: WordProfile): boolea
   const length = Math.min(derivative.spelling.length, base.spelling.length);
   const minimumCount = Math.max(MINIMUM_COMMON_LETTER_COUNT, length * MINIMUM_COMMON_LETTER_SHARE);
   return (
-    countCommonLetters(derivative.spelling, base.spelling) >= minimumCount ||
+    (countCommonLetters(derivative.spelling, base.spelling) >= minimumCount &&
+      length > MINIMUM_COMMON_LETTER_COUNT) ||
     base.latinStems.some((stem) =>
       [derivative.spelling, ...derivative.latinSpellings].some((spelling) =>
         isBuiltOnStem(spelling, stem),
@@ -139,7 +140,11 @@ export class DerivationFinder {
 
   /** The same through the Latin etymons: "illuminer" (illuminare) is defined with "lumière" (luminaria). */
   listLearnedDerivations(): Derivation[] {
-    return this.listMentions(isLearnedDerivative);
+    // A base is shorter or more frequent: "vieux" does not derive from "vétuste".
+    return this.listMentions(isLearnedDerivative).filter(
+      ({ base, derivative }) =>
+        base.key < derivative.key || base.lemma.length < derivative.lemma.length,
+    );
   }
 
   /** Wiktionnaire's "Apparentés" of one stem. The more frequent word is the base. */

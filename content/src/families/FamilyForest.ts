@@ -29,12 +29,14 @@ export class FamilyForest {
   }
 
   /** Ignores a derivation that derives a proper noun, or gives a second parent, a cycle or an oversized family. */
-  addDerivation(derivation: Derivation): void {
+  addDerivation(derivation: Derivation, maximumSubtreeSize = Infinity): void {
     const { base, derivative } = derivation;
     if (this.derivations.has(derivative) || derivative.partOfSpeech === 'properNoun') return;
     const root = this.findRoot(base);
-    const size = (this.sizesByRoot.get(root) ?? 1) + (this.sizesByRoot.get(derivative) ?? 1);
-    if (root === derivative || size > MAXIMUM_FAMILY_SIZE) return;
+    const subtreeSize = this.sizesByRoot.get(derivative) ?? 1;
+    const size = (this.sizesByRoot.get(root) ?? 1) + subtreeSize;
+    if (root === derivative || subtreeSize > maximumSubtreeSize || size > MAXIMUM_FAMILY_SIZE)
+      return;
     this.derivations.set(derivative, derivation);
     this.sizesByRoot.set(root, size);
     this.sizesByRoot.delete(derivative);

@@ -35,6 +35,7 @@ export function isBuiltOnStem(spelling: string, stem: string): boolean {
   const index = spelling.indexOf(stem);
   return (
     index >= 0 &&
+    (index === 0 || stem.length > MINIMUM_STEM_LENGTH) &&
     PREFIX_PATTERN.test(spelling.slice(0, index)) &&
     (stem.length >= LONG_STEM_LENGTH || SUFFIX_PATTERN.test(spelling.slice(index + stem.length)))
   );

@@ -67,6 +67,17 @@ export class MeaningIndex {
     return vector;
   }
 
+  /** Returns how much the definitions of two terms agree, or name one another. */
+  measureAgreement(first: Term, second: Term): number {
+    const firstVector = this.getTermVector(first);
+    const secondVector = this.getTermVector(second);
+    return (
+      multiplyVectors(firstVector, secondVector) +
+      (firstVector.get(second.entry.lemma) ?? 0) +
+      (secondVector.get(first.entry.lemma) ?? 0)
+    );
+  }
+
   /** Gives each word its highest weight over `senses`. */
   private mergeSenses(senses: LexiconSense[]): WordVector {
     const vector: WordVector = new Map();

@@ -11,11 +11,12 @@ import { isGenderPair, shareAffix } from './wordShapes';
 /** A path is an attested antonym of a close synonym of either word. */
 const MINIMUM_INFERRED_PATH_COUNT = 4;
 const MINIMUM_JEUXDEMOTS_PATH_COUNT = 2;
+const MINIMUM_NOUN_PATH_COUNT = 2;
 const MINIMUM_SYNONYM_SCORE = 1.5;
 const ATTESTED_SCORE = 10;
 const NEGATED_WORD_PATTERN =
   /^(?:Qui n’est (?:pas|point) |Non |(?:Absence|Manque|Contraire) d(?:e |’))([\p{L}-]+)(?:[.,]|\s;)/u;
-const NEGATIVE_PREFIX_PATTERN = /^(?:i[nmlr]|non-|dés?|mal|a)(.{4,})/;
+const NEGATIVE_PREFIX_PATTERN = /^(?:i[nmlr]|non-|dés?|mal)(.{4,})/;
 const NEGATIVE_DEFINITION_PATTERN = /^(?:Qui n[e’]|Qu[e’].{0,6} ne |Non |Sans |Absence |Manque )/;
 
 /** Returns "utile" for "Qui n’est pas utile.", and "lavable" for "inlavable", "Qui ne peut…". */
@@ -50,9 +51,9 @@ function getMinimumPathCount(first: LexiconEntry, second: LexiconEntry, evidence
   if (evidence === EVIDENCE.jeuxDeMots) return MINIMUM_JEUXDEMOTS_PATH_COUNT;
   const hasOneSource = evidence === EVIDENCE.wiktionary || evidence === EVIDENCE.lexicalNetwork;
   // The sources also oppose things that merely differ, such as "table" and "buffet".
-  const mayBeContrast =
-    first.partOfSpeech === 'noun' || first.edited !== null || second.edited !== null;
-  return Number(hasOneSource && mayBeContrast && !shareAffix(first, second));
+
+  if (!hasOneSource || shareAffix(first, second)) return 0;
+  return first.partOfSpeech === 'noun' ? MINIMUM_NOUN_PATH_COUNT : 1;
 }
 
 export function buildAntonymGraph(

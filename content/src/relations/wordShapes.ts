@@ -1,7 +1,8 @@
 import type { LexiconEntry } from '../lexicon/types';
 
 const SHARED_PREFIX_LENGTH = 4;
-const SHARED_SUFFIX_LENGTH = 5;
+const SHARED_SUFFIX_LENGTH = 4;
+const COMMON_SUFFIX_PATTERN = /(?<=.{4})(?:isme|iste|a?tion|ique|e?ment|ité|e|er)$/;
 const GENDER_ENDING_PATTERN = /(?:trice|teur|teuse|euse|eur|esse|ère|er|ive|if|woman|man|[nt]?e)$/;
 
 export function countCommonLetters(first: string, second: string): number {
@@ -10,15 +11,15 @@ export function countCommonLetters(first: string, second: string): number {
   return count;
 }
 
-/** True for "monocouche" and "multicouche", or "néophile" and "néophobe". */
-export function shareAffix(
-  { lemma: first }: LexiconEntry,
-  { lemma: second }: LexiconEntry,
-): boolean {
-  const suffixLength = Math.min(SHARED_SUFFIX_LENGTH, first.length, second.length);
+/** True for "monocouche" and "multicouche", or "hypertrophie" and "hypotrophie". */
+export function shareAffix(first: LexiconEntry, second: LexiconEntry): boolean {
+  const [firstStem = '', secondStem = ''] = [first, second].map(({ lemma }) =>
+    lemma.replace(COMMON_SUFFIX_PATTERN, ''),
+  );
+  const length = Math.min(SHARED_SUFFIX_LENGTH, firstStem.length, secondStem.length);
   return (
-    countCommonLetters(first, second) >= SHARED_PREFIX_LENGTH ||
-    first.endsWith(second.slice(-suffixLength))
+    countCommonLetters(firstStem, secondStem) >= SHARED_PREFIX_LENGTH ||
+    firstStem.endsWith(secondStem.slice(-length))
   );
 }
 

@@ -14,6 +14,8 @@ const CONFIDENCE = {
   related: 0.6,
   sibling: 0.5,
 };
+/** "Apparentés" also lists look-alikes, and two hyponyms may have little else in common. */
+const MINIMUM_AGREEMENT = { related: 0.04, sibling: 0.2 };
 /** A longer list of hyponyms mixes several senses and levels. */
 const MAXIMUM_SIBLING_COUNT = 12;
 
@@ -67,7 +69,7 @@ export function addEditedAnalogies(collector: AnalogyCollector, vocabulary: Voca
 
 function addHeadwordLinks(
   collector: AnalogyCollector,
-  { terms }: Vocabulary,
+  { terms, meanings }: Vocabulary,
   entry: LexiconEntry,
   links: HeadwordLinks,
 ): void {
@@ -75,7 +77,8 @@ function addHeadwordLinks(
   const addPairs = (list: WordLink[], themes?: string[]): Term[] =>
     list.flatMap(({ word, source }) => {
       const [term] = terms.findTerms(word, themes && entry.partOfSpeech);
-      if (!term) return [];
+      if (!term || (!themes && meanings.measureAgreement(origin, term) < MINIMUM_AGREEMENT.related))
+        return [];
       const confidence = themes ? CONFIDENCE.typed : CONFIDENCE.related;
       collector.addPair(origin, term, themes ?? [], { confidence, source });
       return term;
@@ -87,6 +90,7 @@ function addHeadwordLinks(
   if (!source || hyponyms.length > MAXIMUM_SIBLING_COUNT) return;
   for (const hyponym of hyponyms) {
     for (const term of hyponyms) {
+      if (meanings.measureAgreement(hyponym, term) < MINIMUM_AGREEMENT.sibling) continue;
       collector.addAnalogy(hyponym.entry, {
         term,
         theme: THEMES.similar,

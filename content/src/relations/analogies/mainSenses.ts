@@ -10,7 +10,7 @@ import type { Vocabulary } from '../types';
 
 /** Nouns among the labels that name no subject field. */
 const USAGE_LABEL_PATTERN =
-  /^(?:figuré|pronominal|néologisme|intransitif|transitif|courant|collectif|didactique|technique|ironique|histoire|métier|faux anglicisme|impersonnel|absolu|transitude|sexualité|indénombrable|dénombrable|invariable|pluriel|singulier|poétique|mort|famille)$/;
+  /^(?:figuré|pronominal|néologisme|intransitif|transitif|courant|collectif|didactique|technique|ironique|histoire|métier|faux anglicisme|impersonnel|absolu|transitude|sexualité|indénombrable|dénombrable|invariable|pluriel|singulier|poétique|mort|famille|illégalité|faux proverbe|géographie|cartographie|cynologie|anthropologie|contrat)$/;
 /** Such a definition describes the word, not the thing. */
 const METALINGUISTIC_PATTERN =
   /^(?:Synonyme|Variante|Autre (?:nom|orthographe)|Ancienne orthographe|Abréviation|Sigle|Habitante?|Relatif à \p{Lu})|, (?:une )?commune /u;
@@ -30,6 +30,14 @@ function findDomain({ labels }: LexiconSense, lexicon: Lexicon): LexiconEntry | 
     .flatMap((label) => lexicon.findByLemma(label, 'noun'))[0];
 }
 
+/** The definition of an idiom or of a figurative use is a paraphrase, whose words are incidental. */
+function isIdiomatic({ kind, partOfSpeech }: LexiconEntry, { labels }: LexiconSense): boolean {
+  return (
+    (kind === 'expression' && partOfSpeech !== 'noun') ||
+    labels.some((label) => /^(?:figuré|argot)$/.test(label))
+  );
+}
+
 /** Returns the first sense of each word: a link through a minor sense reads as an error. */
 export function listMainSenses({ terms, lexicon, meanings }: Vocabulary): MainSense[] {
   return lexicon.entries.flatMap((entry) => {
@@ -37,7 +45,12 @@ export function listMainSenses({ terms, lexicon, meanings }: Vocabulary): MainSe
     const [sense] = term.senses;
     const source = entry.edited ? 'lutrin' : entry.sections[0]?.source;
     if (!sense || !source || entry.partOfSpeech === 'properNoun') return [];
-    if (sense.isOffensive || isGroupName(entry) || METALINGUISTIC_PATTERN.test(sense.definition))
+    if (
+      sense.isOffensive ||
+      isGroupName(entry) ||
+      isIdiomatic(entry, sense) ||
+      METALINGUISTIC_PATTERN.test(sense.definition)
+    )
       return [];
     return {
       term,

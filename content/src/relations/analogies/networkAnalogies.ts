@@ -43,8 +43,8 @@ const GENERIC_WORDS = new Set(
   `homme femme fille garçon enfant personne individu humain gens quelqu’un chose objet lieu truc
   être corps père mère ami action vie monde organisme eucaryote vertébré`.split(/\s+/),
 );
-const MINIMUM_SIMILARITY = 0.13;
-const MINIMUM_RELIABLE_SIMILARITY = 0.07;
+const MINIMUM_SIMILARITY = 0.17;
+const MINIMUM_RELIABLE_SIMILARITY = 0.11;
 const CONFIDENCE = { typed: 0.7, untyped: 0.5 };
 
 function findTerm(

@@ -6,8 +6,9 @@ import { selectThemeByCategory, THEMES } from './themes';
 /** A word that more definitions use says too little of them, and makes the search quadratic. */
 const MAXIMUM_POSTING_COUNT = 400;
 const MINIMUM_SHARED_WORD_COUNT = 2;
-const MINIMUM_SIMILARITY = 0.42;
-const MINIMUM_DOMAIN_SIMILARITY = 0.26;
+const MINIMUM_SIMILARITY = 0.55;
+const MINIMUM_DOMAIN_SIMILARITY = 0.34;
+const MINIMUM_ONE_WORD_DOMAIN_SIMILARITY = 0.55;
 const MAXIMUM_NEIGHBOR_COUNT = 14;
 const FREQUENCY_WEIGHT = 0.1;
 const CONFIDENCE = 0.3;
@@ -45,7 +46,10 @@ class SenseSearch {
       similarities[index] = 0;
       sharedWordCounts[index] = 0;
       const isSimilar = hasSharedWords && similarity >= MINIMUM_SIMILARITY;
-      const isCandidate = isSimilar || (origin.domain && similarity >= MINIMUM_DOMAIN_SIMILARITY);
+      const domainMinimum = hasSharedWords
+        ? MINIMUM_DOMAIN_SIMILARITY
+        : MINIMUM_ONE_WORD_DOMAIN_SIMILARITY;
+      const isCandidate = isSimilar || (origin.domain && similarity >= domainMinimum);
       const target = isCandidate && this.senses[index];
       if (target && (isSimilar || target.domain === origin.domain))
         neighbors.push({ target, similarity });
