@@ -19,23 +19,24 @@ sentence_adverbs:
   typiquement vraisemblablement forcément nécessairement respectivement
 
 determiner_adjectives:
-  autre même tel certain tout quel quelque chaque aucun nul divers différent nombreux quelconque
-  pareil semblable seul propre dit ledit maint second deuxième troisième quatrième cinquième sixième
-  septième huitième neuvième dixième demi relatif fait été eu mis pris donné suivant précédent
-  quelques plusieurs susdit moindre
+  bien autre même tel certain tout quel quelque chaque aucun nul divers différent nombreux
+  quelconque pareil semblable seul propre dit ledit maint second deuxième troisième quatrième
+  cinquième sixième septième huitième neuvième dixième demi relatif fait été eu mis pris donné
+  suivant précédent quelques plusieurs susdit moindre
 stop_nouns:
-  une chose monsieur madame mademoiselle messieurs mesdames monseigneur sorte espèce plupart fois
-  synonyme variante pluriel féminin masculin abréviation ellipse diminutif tout rien un autre moi
-  quelqu'un mien tien sien dit fur dessus dessous travers égard instar insu pourquoi comment oui non
-  premier dernier seul deux trois quatre cinq six sept huit dix cent mille peu plus moins mieux
-  vôtre nôtre
+  vrai une chose monsieur madame mademoiselle messieurs mesdames monseigneur sorte espèce plupart
+  fois synonyme variante pluriel féminin masculin abréviation ellipse diminutif tout rien un autre
+  moi quelqu'un mien tien sien dit fur dessus dessous travers égard instar insu pourquoi comment oui
+  non premier dernier seul deux trois quatre cinq six sept huit dix cent mille peu plus moins mieux
+  vôtre nôtre autour
 # Heads of definitions and quantities: they take any complement.
 open_head_nouns:
   action fait qualité état caractère nom genre type ensemble partie nombre quantité dizaine douzaine
   vingtaine centaine millier million manière façon personne celui cas sujet moyen suite
 stop_verbs: être falloir pouvoir devoir sembler paraître désigner qualifier concerner
 # Verbs that do not make a phrase without a further complement.
-light_verbs: avoir faire mettre prendre donner rendre dire vouloir trouver laisser tenir
+light_verbs:
+  avoir faire mettre prendre donner rendre dire vouloir trouver laisser tenir aller
 # Verbs whose object may have no determiner: *perdre patience*.
 bare_object_verbs:
   avoir faire prendre reprendre donner redonner porter rendre perdre tenir mettre prêter chercher
@@ -45,6 +46,10 @@ modal_verbs: avoir aller venir vouloir savoir croire dire servir permettre consi
 causative_verbs: faire laisser voir entendre sentir regarder écouter
 attributive_verbs: rendre devenir tomber rester demeurer sentir tenir montrer déclarer avouer estimer naître mourir
 reflexive_attributive_verbs: sentir montrer avouer estimer
+
+material_nouns:
+  bois chêne noyer acajou sapin fer acier cuivre bronze or argent métal pierre marbre brique verre
+  cristal porcelaine faïence cuir soie laine toile velours satin drap coton papier carton plastique
 
 time_nouns:
   jour nuit matin soir lendemain veille heure minute seconde instant moment semaine mois an année

@@ -34,13 +34,14 @@ protected_nouns:
   adolescent adolescente écolière vierge homme peuple population tribu nation étranger étrangère
   infirme handicapé aveugle sourd vieille féminin esclave sang
 demeaning:
-  hystérique facile faible soumis inférieur supérieur perdu public entretenu léger vénal frivole
-  bavard sot stupide bête laid impur débauché dépravé perfide volage capricieux coquet docile
-  obéissant battre violer posséder dompter séduire déshonorer culbuter trousser acheter vendre
-  fouetter nu nubile désirable appétissant sauvage barbare primitif arriéré dégénéré civilisé noir
-  blanc jaune couleur sale vil gras gros faiblesse ruse caprice coquetterie perfidie infériorité
-  soumission joie rien plaisir galant sexuel sensuel voluptueux lascif sein corps chair menteur
-  idiot imbécile fou vicieux soumettre rosser frapper acariâtre astuce astucieux bavardage bêtise
-  curiosité jalousie vanité perversité orgueil diplomatie finesse instinct mal débile dépensier
-  dévoyé effronté impudique indigne lubrique méprisable peureux prétentieux rusé vindicatif vilain
-  malpropre ignorant précoce pubère tuer néant volant carte coté déclassé prostitué aimable
+  efféminé dénaturé garçonnier hystérique facile faible soumis inférieur supérieur perdu public
+  entretenu léger vénal frivole bavard sot stupide bête laid impur débauché dépravé perfide volage
+  capricieux coquet docile obéissant battre violer posséder dompter séduire déshonorer culbuter
+  trousser acheter vendre fouetter nu nubile désirable appétissant sauvage barbare primitif arriéré
+  dégénéré civilisé noir blanc jaune couleur sale vil gras gros faiblesse ruse caprice coquetterie
+  perfidie infériorité soumission joie rien plaisir galant sexuel sensuel voluptueux lascif sein
+  corps chair menteur idiot imbécile fou vicieux soumettre rosser frapper acariâtre astuce astucieux
+  bavardage bêtise curiosité jalousie vanité perversité orgueil diplomatie finesse instinct mal
+  débile dépensier dévoyé effronté impudique indigne lubrique méprisable peureux prétentieux rusé
+  vindicatif vilain malpropre ignorant précoce pubère tuer néant volant carte coté déclassé
+  prostitué aimable

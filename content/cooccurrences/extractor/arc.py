@@ -7,6 +7,7 @@ from extractor.lexicon import Analysis, Category
 from extractor.occurrence import Relation
 from extractor.phrases import join_words
 from extractor.sentence import Sentence, Token
+from extractor.word_lists import GRAMMAR
 
 
 @dataclass(slots=True)
@@ -46,7 +47,12 @@ def write_complement(arc: Arc, link_tokens: list[Token]) -> phrases.Link | None:
     if arc.dependent.category is Category.NOUN:
         if phrases.is_in_locution(arc.sentence, arc.dependent):
             return None
+        # A material stands without its adjective: *table en bois blanc* attests *table en bois*.
+        is_material = link.text == "en" and arc.head.category is Category.NOUN
+        has_adjective = arc.sentence.get_neighbor(arc.dependent, 1).tag == "ADJ"
         text = phrases.write_final_noun(arc.sentence, arc.dependent)
+        if is_material and has_adjective and arc.dependent.form in GRAMMAR["material_nouns"]:
+            text = arc.dependent.form
     elif "Y" in arc.dependent_analysis.tags and arc.between_forms in ([], ["à"], ["de"], ["d'"]):
         text = phrases.write_final_infinitive(arc.sentence, arc.dependent, arc.dependent_analysis)
     else:

@@ -5,6 +5,7 @@ from extractor.arc import Arc, Match, write_complement
 from extractor.lexicon import Category
 from extractor.occurrence import Relation
 from extractor.phrases import join_words
+from extractor.sentence import Token
 from extractor.word_lists import GRAMMAR
 
 
@@ -32,21 +33,34 @@ def match_noun_adjective(arc: Arc) -> Match | None:
     return Match(Relation.NOUN_ADJECTIVE, join_words(noun_text, adjective.form))
 
 
+def is_plain_epithet(token: Token) -> bool:
+    """A participle, unlike *ronde* in *table ronde en bois*, may govern what follows."""
+    is_epithet = token.dependency == "amod" and not token.children
+    return is_epithet and token.analysis is not None and not token.analysis.verb_flags
+
+
 def match_nominal_complement(arc: Arc) -> Match | None:
-    complement = write_complement(arc, arc.between)
+    link_tokens = arc.between
+    if arc.head.category is Category.NOUN and link_tokens and is_plain_epithet(link_tokens[0]):
+        link_tokens = link_tokens[1:]
+    complement = write_complement(arc, link_tokens)
     if not complement or not complement.preposition:
         return None
     if arc.head.category is Category.ADJECTIVE:
         # In *les mains noires du mineur*, the complement belongs to the noun.
         is_epithet = arc.head.dependency == "amod" and not arc.head_analysis.verb_flags
         has_article = not {"du", "des", "la", "l'"}.isdisjoint(arc.between_forms)
-        if is_epithet and has_article and complement.preposition == "de":
+        is_superlative = arc.sentence.get_neighbor(arc.head, -1).form == "plus"
+        if (is_superlative or (is_epithet and has_article)) and complement.preposition == "de":
             return None
         phrase = join_words(arc.head_analysis.lemma, complement.text)
         return Match(Relation.ADJECTIVE_COMPLEMENT, phrase, complement.preposition)
     if arc.head_analysis.lemma in GRAMMAR["open_head_nouns"]:
         return None
-    phrase = join_words(phrases.write_initial_noun(arc.sentence, arc.head), complement.text)
+    # The noun may need its adjective (*partie haute du corps*), so this only adds to the count.
+    has_epithet = link_tokens is not arc.between
+    noun_text = None if has_epithet else phrases.write_initial_noun(arc.sentence, arc.head)
+    phrase = join_words(noun_text, complement.text)
     return Match(Relation.NOUN_COMPLEMENT, phrase, complement.preposition)
 
 

@@ -95,6 +95,16 @@ def get_threshold(pair: Pair) -> Threshold:
     return THRESHOLDS[pair.relation]
 
 
+def is_partitive_object(
+    pair: Pair, evidence_by_pair: Mapping[Pair, Mapping[int, Evidence]]
+) -> bool:
+    """The parser sometimes takes the article of *commettre des erreurs* for a preposition."""
+    if pair.relation is not Relation.VERB_COMPLEMENT or pair.preposition != "de":
+        return False
+    object_pair = Pair(Relation.VERB_OBJECT, pair.head, pair.dependent)
+    return len(evidence_by_pair.get(object_pair, {})) > len(evidence_by_pair[pair])
+
+
 def rank_pairs(evidence_by_pair: Mapping[Pair, Mapping[int, Evidence]]) -> Iterator[Row]:
     """Evidence is keyed by context hash, so that a repeated quotation counts once."""
     totals: Counter[Relation] = Counter()
@@ -105,7 +115,7 @@ def rank_pairs(evidence_by_pair: Mapping[Pair, Mapping[int, Evidence]]) -> Itera
         head_counts[pair.relation][pair.head] += len(contexts)
         dependent_counts[pair.relation][pair.preposition, pair.dependent] += len(contexts)
     for pair, contexts in evidence_by_pair.items():
-        if len(contexts) < MIN_COUNT:
+        if len(contexts) < MIN_COUNT or is_partitive_object(pair, evidence_by_pair):
             continue
         log_likelihood = compute_log_likelihood(
             len(contexts),

@@ -87,6 +87,10 @@ class Sentence:
         return next(iter(self.lexicon.analyze_form(token.form, category)), None)
 
     def _analyze_noun(self, token: Token) -> Analysis | None:
+        # The tagger takes the infinitive that opens a definition for a noun.
+        verbs = self.lexicon.analyze_form(token.form, Category.VERB) if token.index == 0 else []
+        if any(verb.lemma == token.form for verb in verbs):
+            return None
         determiner = self.get_neighbor(token, -1)
         if determiner.tag == "ADJ":
             determiner = self.get_neighbor(token, -2)
