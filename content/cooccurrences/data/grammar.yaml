@@ -35,8 +35,7 @@ open_head_nouns:
   vingtaine centaine millier million manière façon personne celui cas sujet moyen suite
 stop_verbs: être falloir pouvoir devoir sembler paraître désigner qualifier concerner
 # Verbs that do not make a phrase without a further complement.
-light_verbs:
-  avoir faire mettre prendre donner rendre dire vouloir trouver laisser tenir aller
+light_verbs: avoir faire mettre prendre donner rendre dire vouloir trouver laisser tenir aller
 # Verbs whose object may have no determiner: *perdre patience*.
 bare_object_verbs:
   avoir faire prendre reprendre donner redonner porter rendre perdre tenir mettre prêter chercher
