@@ -1,59 +1,23 @@
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 import type { PartOfSpeech } from '@lutrin/lexicon';
 import type { Lexicon } from '../lexicon/Lexicon';
-import { isMarginal } from '../lexicon/rankSenses';
-import { listSenses } from '../lexicon/sections';
 import type { LexiconEntry } from '../lexicon/types';
 import { getDefinitionIndex } from '../relations/DefinitionIndex';
-import { getMainRegister } from '../relations/registers';
-import { countCommonLetters } from '../relations/wordShapes';
-import type { SourceName } from '../sources/types';
 import type { Derivation } from './FamilyForest';
-import { findFrenchBase, listLatinEtymons } from './parseEtymology';
+import { findFrenchBase } from './parseEtymology';
 import type { MorphyNetRow } from './readMorphyNet';
-import { getLatinStem, getStem, isBuiltOnStem, simplifySpelling } from './stems';
+import { isBuiltOnStem, simplifySpelling } from './stems';
+import {
+  areSuffixAlternates,
+  canJoinFamily,
+  createWordProfile,
+  isLearnedDerivative,
+} from './wordProfiles';
+import type { WordProfile } from './wordProfiles';
 
-const MEMBER_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective', 'verb', 'adverb'];
-const SENSE_COUNT = 4;
-const MINIMUM_LATIN_STEM_LENGTH = 4;
-const MINIMUM_COMMON_LETTER_COUNT = 5;
-const MINIMUM_COMMON_LETTER_SHARE = 0.7;
-
-interface WordProfile {
-  spelling: string;
-  stem: string;
-  etymology: string;
-  latinSpellings: string[];
-  latinStems: string[];
-  definitionWords: LexiconEntry[];
-  source: SourceName;
-}
-
-function canJoinFamily(entry: LexiconEntry): boolean {
-  const { lemma, partOfSpeech, kind } = entry;
-  if (partOfSpeech === 'properNoun') return !lemma.includes(' ');
-  return (
-    kind === 'word' &&
-    MEMBER_PARTS_OF_SPEECH.includes(partOfSpeech) &&
-    lemma.length >= 3 &&
-    !/^.\p{Lu}/u.test(lemma) &&
-    getMainRegister(entry) !== 'injur.'
-  );
-}
-
-function isLearnedDerivative(derivative: WordProfile, base: WordProfile): boolean {
-  const length = Math.min(derivative.spelling.length, base.spelling.length);
-  const minimumCount = Math.max(MINIMUM_COMMON_LETTER_COUNT, length * MINIMUM_COMMON_LETTER_SHARE);
-  return (
-    (countCommonLetters(derivative.spelling, base.spelling) >= minimumCount &&
-      length > MINIMUM_COMMON_LETTER_COUNT) ||
-    base.latinStems.some((stem) =>
-      [derivative.spelling, ...derivative.latinSpellings].some((spelling) =>
-        isBuiltOnStem(spelling, stem),
-      ),
-    )
-  );
-}
+/** How many alphabetical neighbours are compared with a word. */
+const NEIGHBOR_COUNT = 6;
 
 /** Each method returns derivations from one kind of evidence. */
 export class DerivationFinder {
@@ -62,24 +26,7 @@ export class DerivationFinder {
   constructor(private readonly lexicon: Lexicon) {
     const definitions = getDefinitionIndex(lexicon);
     for (const entry of lexicon.entries) {
-      if (!canJoinFamily(entry)) continue;
-
-      const etymology = entry.sections[0]?.etymologies[0] ?? entry.edited?.etymology ?? '';
-      const etymons = [etymology, entry.edited?.etymology ?? ''].flatMap(listLatinEtymons);
-      const senses = listSenses(entry).filter((sense, index) => index === 0 || !isMarginal(sense));
-      this.profiles.set(entry, {
-        spelling: simplifySpelling(entry.lemma),
-        stem: getStem(entry.lemma),
-        etymology,
-        latinSpellings: etymons.map(simplifySpelling),
-        latinStems: etymons
-          .map(getLatinStem)
-          .filter((stem) => stem.length >= MINIMUM_LATIN_STEM_LENGTH),
-        definitionWords: senses
-          .slice(0, SENSE_COUNT + (entry.edited?.senses.length ?? 0))
-          .flatMap((sense) => definitions.listWords(sense)),
-        source: entry.sections[0]?.source ?? 'lutrin',
-      });
+      if (canJoinFamily(entry)) this.profiles.set(entry, createWordProfile(entry, definitions));
     }
   }
 
@@ -164,6 +111,20 @@ export class DerivationFinder {
           ? { base: entry, derivative: other, source }
           : [];
       }),
+    );
+  }
+
+  /** Words whose common base is not a word. The more frequent one stands for it. */
+  listAlternations(): Derivation[] {
+    const words = sortBy([...this.profiles], ([, { spelling }]) => spelling);
+    return words.flatMap(([first, profile], index) =>
+      words
+        .slice(index + 1, index + 1 + NEIGHBOR_COUNT)
+        .filter(([, other]) => areSuffixAlternates(profile, other))
+        .map(([second]) => {
+          const [base, derivative] = first.key < second.key ? [first, second] : [second, first];
+          return { base, derivative, source: profile.source };
+        }),
     );
   }
 

@@ -20,6 +20,7 @@ export function writeFamilies({ lexicon, writer, sources }: StageContext): void 
     ...finder.listListedDerivations(),
     ...finder.listLearnedDerivations(),
     ...finder.listRelatedDerivations(),
+    ...finder.listAlternations(),
   ];
   for (const derivation of statedDerivations) forest.addDerivation(derivation);
   for (const derivation of inferredDerivations)

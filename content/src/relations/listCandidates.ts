@@ -12,11 +12,11 @@ const MAXIMUM_CANDIDATE_COUNT = 60;
 const FREQUENCY_WEIGHT = 0.8;
 const MARKED_WORD_PENALTY = 2;
 /** Zipf scale. An obscure word is offered only under another uncommon word. */
-const OBSCURE_FREQUENCY = 1.6;
-const MINIMUM_EDITED_FREQUENCY = 1.8;
-/** A dictionary's link that nothing corroborates rests on a minor sense of an edited entry. */
-const MINIMUM_EDITED_SYNONYM_SCORE = DICTIONARY_BONUS - 0.7;
+const OBSCURE_FREQUENCY = 1.8;
 const FAMILIAR_FREQUENCY = 3.5;
+/** Under a familiar word, a dictionary's link that nothing corroborates rests on a minor sense. */
+const MINIMUM_FAMILIAR_SCORE = DICTIONARY_BONUS - 0.7;
+const POLYSEMOUS_SENSE_COUNT = 3;
 const STANDARD_LABELS = [null, 'litt.', 'sout.', 'fam.'];
 
 export interface RelationGraphs extends Record<SenseRelation, LinkGraph> {
@@ -53,13 +53,16 @@ function isSlurLink(origin: Term, word: RelatedWord, labeler: LinkLabeler): bool
 }
 
 function isWorthShowing(origin: Term, { term, label }: RelatedWord, link: Link): boolean {
-  const isObscure = term.entry.frequency < OBSCURE_FREQUENCY && !STANDARD_LABELS.includes(label);
   if (link.evidence === 0 && isOffensiveRegister(label)) return origin.entry.isOffensive;
-  if (origin.entry.frequency < FAMILIAR_FREQUENCY) return true;
-  if (origin.entry.edited && term.entry.frequency < MINIMUM_EDITED_FREQUENCY) return false;
+  if (origin.entry.frequency < FAMILIAR_FREQUENCY && !origin.entry.edited) return true;
+  const isPolysemous = Math.max(origin.senses.length, term.senses.length) >= POLYSEMOUS_SENSE_COUNT;
+  const isWeak =
+    isPolysemous &&
+    (link.evidence & DICTIONARY_EVIDENCE) > 0 &&
+    link.score < MINIMUM_FAMILIAR_SCORE;
   // Wiktionnaire glosses much slang with a common word, which does not list it in return.
-  const isOnlyGloss = link.evidence === EVIDENCE.definition;
-  return !isObscure && !(isOnlyGloss && !STANDARD_LABELS.includes(label));
+  const isSlangGloss = link.evidence === EVIDENCE.definition && !STANDARD_LABELS.includes(label);
+  return term.entry.frequency >= OBSCURE_FREQUENCY && !isWeak && !isSlangGloss;
 }
 
 /** Returns the words that `relation` links to `origin`, closest first. */
@@ -71,8 +74,6 @@ export function listCandidates(
   const { vocabulary, labeler } = graphs;
   const sourceLinks = indexSourceLinks(origin, relation);
   const scoredCandidates = [...graphs[relation].getLinks(origin)].flatMap(([term, link]) => {
-    const isWeak = link.evidence & DICTIONARY_EVIDENCE && link.score < MINIMUM_EDITED_SYNONYM_SCORE;
-    if (isWeak && origin.entry.edited) return [];
     const sourceLink = sourceLinks.get(term.text);
     const label = labeler.getLabel(origin, term, sourceLink?.[0]);
     const candidate = {

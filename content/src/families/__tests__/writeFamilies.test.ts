@@ -39,6 +39,16 @@ test('learned derivations join through their Latin etymons', () => {
   ).toEqual(['lumière', ' lumineux', ' illuminer']);
 });
 
+test('two suffixes on one stem join when the definitions share a word', () => {
+  expect(
+    buildTrees([
+      createWord('persuasion', 'Action de convaincre.'),
+      createWord('persuasif', 'Qui sait convaincre.'),
+      createWord('convaincre', 'Sens.'),
+    ]),
+  ).toEqual(['persuasion', ' persuasif']);
+});
+
 test('a word that only starts like a word of its definition stays apart', () => {
   expect(buildTrees([createWord('mer', 'Sens.'), createWord('merlan', 'Poisson de mer.')])).toEqual(
     [],

@@ -12,9 +12,13 @@ import { selectThemeByCategory, THEMES } from './themes';
 
 const THEME_ORDER: string[] = Object.values(THEMES);
 const MAXIMUM_GROUP_SIZE = 20;
+/** After edited themes, only the best computed words are worth reading. */
+const MAXIMUM_SUPPLEMENT_SIZE = 8;
 /** Zipf scale: a target is either this frequent, or not much rarer than the headword. */
 const USEFUL_FREQUENCY = 2.2;
 const MAXIMUM_FREQUENCY_GAP = 1.3;
+/** Above this frequency a word is no better known, only vaguer. */
+const FAMILIAR_FREQUENCY = 3.5;
 const FREQUENCY_WEIGHT = 0.1;
 
 export interface Analogy {
@@ -26,7 +30,7 @@ export interface Analogy {
 }
 
 function getRank({ confidence, term }: Analogy): number {
-  return confidence + term.entry.frequency * FREQUENCY_WEIGHT;
+  return confidence + Math.min(term.entry.frequency, FAMILIAR_FREQUENCY) * FREQUENCY_WEIGHT;
 }
 
 function getThemeRank(theme: string): number {
@@ -104,7 +108,10 @@ export class AnalogyCollector {
     const groups = sortBy([...wordsByTheme], ([theme]) => getThemeRank(theme)).map(
       ([theme, words]) => ({
         heading: theme === THEMES.kinds && hasEditedKinds ? 'Autres sortes' : theme,
-        words: words.slice(0, MAXIMUM_GROUP_SIZE),
+        words: words.slice(
+          0,
+          editedGroups.length > 0 ? MAXIMUM_SUPPLEMENT_SIZE : MAXIMUM_GROUP_SIZE,
+        ),
       }),
     );
     return [...editedGroups, ...groups];
