@@ -30,14 +30,14 @@
 - lemma: abord
   category: n.m.
   senses:
+    - definition: Précédé de « d' », marque ce qui vient en premier lieu.
+      example: Lis d'abord la consigne.
     - definition: Manière dont une personne reçoit ceux qui viennent à elle.
       example: Le directeur est d'un abord facile.
       synonyms: [contact, accès, commerce (litt.)]
     - definition: Au pluriel, espace qui entoure immédiatement un lieu.
       example: Les abords du stade sont interdits aux voitures.
       synonyms: [alentours, environs, parages]
-    - definition: Précédé de « d' », marque ce qui vient en premier lieu.
-      example: Lis d'abord la consigne.
 - lemma: abri
   category: n.m.
   senses:
@@ -103,7 +103,7 @@
   senses:
     - definition: Voie ou possibilité d'entrer dans un lieu.
       example: Un camion bloque l'accès du parc.
-      synonyms: [entrée, passage, approche]
+      synonyms: [entrée, passage]
       antonyms: [sortie]
     - definition: Possibilité d'obtenir ou d'utiliser quelque chose.
       example: La loi garantit l'accès aux soins.
@@ -133,7 +133,7 @@
       example: Une sauce aux herbes accompagne le poisson.
       synonyms: [compléter, agrémenter, garnir]
     - definition: Soutenir quelqu'un tout au long d'une démarche ou d'une épreuve.
-      example: L'association accompagne les jeunes sans emploi.
+      example: L'association accompagne les jeunes dans leur recherche d'emploi.
       synonyms: [aider, épauler, guider, assister]
     - definition: Jouer la partie musicale qui soutient une mélodie.
       example: Elle accompagne le chanteur au piano.
@@ -167,6 +167,8 @@
     - definition: Correspondance de genre, de nombre ou de personne entre des mots.
       labels: [grammaire]
       example: Vérifiez l'accord du participe passé.
+    - definition: Précédé de « d' », marque que l'on est du même avis ou que l'on accepte.
+      example: Je suis d'accord avec toi.
 - lemma: accorder
   category: v.
   senses:
@@ -223,7 +225,9 @@
   senses:
     - definition: Personne à qui la justice impute un crime et qui doit en répondre.
       example: L'accusé clame son innocence.
-      synonyms: [prévenu, inculpé, suspect]
+      synonyms: [prévenu, inculpé]
+    - definition: Suivi de « de réception », avis qui confirme qu'un envoi est bien arrivé.
+      example: Envoyez la lettre avec accusé de réception.
   analogies:
     au procès: [avocat, procureur, juré, témoin, box, plaidoirie]
     issue du procès: [verdict, acquittement, condamnation, peine, appel]
@@ -383,7 +387,7 @@
       example: Adaptez votre vitesse à l'état de la route.
       synonyms: [ajuster, conformer, accorder, proportionner]
     - definition: Transformer une œuvre pour un autre mode d'expression.
-      example: Elle a adapté ce roman au cinéma.
+      example: Elle a adapté ce roman pour le cinéma.
       synonyms: [transposer]
     - definition: Se faire à de nouvelles conditions.
       labels: [pronominal]
@@ -406,7 +410,7 @@
     - definition: Laisser entrer dans un lieu ou dans un groupe.
       example: L'école admet cent élèves par an.
       synonyms: [accepter, recevoir, accueillir]
-      antonyms: [refuser, exclure]
+      antonyms: [refuser]
     - definition: Juger supportable ou permis.
       example: Elle n'admet aucun retard.
       synonyms: [tolérer, accepter, permettre, souffrir (litt.)]
@@ -459,16 +463,15 @@
       synonyms: [envoyer, transmettre, expédier]
       antonyms: [recevoir]
     - definition: Parler à quelqu'un ou avoir recours à lui.
-      labels: [pronominal]
       example: Adressez-vous au gardien.
-      synonyms: [parler, demander]
+      labels: [pronominal]
+      synonyms: [parler]
 - lemma: adulte
   category: n.
   etymology: Du latin adultus, « qui a grandi ».
   senses:
     - definition: Personne sortie de l'adolescence.
       example: L'entrée coûte dix euros pour les adultes.
-      synonyms: [majeur]
       antonyms: [enfant]
 - lemma: adulte
   category: adj.

@@ -3,7 +3,7 @@
   senses:
     - definition: Ensemble des pistes et des bâtiments qui servent au départ et à l'arrivée des avions de ligne.
       example: Un taxi nous attend à l'aéroport.
-      synonyms: [aérodrome, aérogare]
+      synonyms: [aérodrome]
   analogies:
     installations: [piste, terminal, tarmac, passerelle, hangar]
     étapes du voyage: [enregistrement, douane, embarquement, décollage, escale, atterrissage]
@@ -20,11 +20,14 @@
     - definition: Opération commerciale, en particulier quand elle est avantageuse.
       example: L'affaire a été conclue en une heure.
       synonyms: [marché, transaction, vente]
+    - definition: Au pluriel, activités commerciales et financières.
+      example: Elle a réussi dans les affaires.
+      synonyms: [commerce, business (fam.)]
     - definition: Entreprise commerciale ou industrielle.
       example: Elle a repris l'affaire de ses parents.
       synonyms: [entreprise, commerce, société, boîte (fam.)]
     - definition: Au pluriel, vêtements et objets personnels.
-      example: Range tes affaires.
+      example: Range tes affaires avant de partir.
       synonyms: [effet, bagage, barda (fam.)]
 - lemma: affecter
   category: v.
@@ -66,7 +69,7 @@
 - lemma: africain
   category: adj.
   senses:
-    - definition: Qui se rapporte au continent situé au sud de la Méditerranée, ou à ses habitants.
+    - definition: De l'Afrique ou de ses habitants.
       example: Le Sénégal est un pays africain.
 - lemma: âge
   category: n.m.
@@ -96,7 +99,7 @@
   category: n.f.
   senses:
     - definition: Entreprise qui sert d'intermédiaire ou fournit un service spécialisé.
-      example: Une agence immobilière gère l'appartement.
+      example: Une agence gère la location de l'appartement.
       synonyms: [cabinet, société, bureau]
     - definition: Établissement local d'une banque ou d'une grande entreprise.
       example: La banque ferme son agence du centre-ville.
@@ -149,7 +152,7 @@
   senses:
     - definition: Qui concerne le travail de la terre et l'élevage.
       example: La Beauce est une grande région agricole.
-      synonyms: [rural, paysan]
+      synonyms: [rural]
 - lemma: agriculture
   category: n.f.
   etymology: Du latin agricultura, de ager, « champ ».
@@ -241,7 +244,6 @@
   senses:
     - definition: État d'une personne que rien ne gêne, ni dans son corps ni dans son esprit.
       example: Je me sens à l'aise dans cette équipe.
-      antonyms: [gêne, malaise]
     - definition: Vive satisfaction.
       labels: [littéraire]
       example: Ce compliment la fit rougir d'aise.
@@ -252,7 +254,7 @@
     - definition: Mettre en plus.
       example: Ajoutez deux œufs à la pâte.
       synonyms: [incorporer, rajouter, joindre, adjoindre]
-      antonyms: [enlever, retirer, retrancher]
+      antonyms: [enlever, retirer]
     - definition: Dire en plus.
       example: Elle a ajouté qu'elle reviendrait lundi.
       synonyms: [préciser, rajouter]
@@ -294,13 +296,12 @@
 - lemma: allemand
   category: adj.
   senses:
-    - definition: Qui se rapporte au pays dont Berlin est la capitale, ou à ses habitants.
+    - definition: De l'Allemagne ou de ses habitants.
       example: Elle étudie la littérature allemande.
-      synonyms: [germanique]
 - lemma: allemand
   category: n.m.
   senses:
-    - definition: Langue germanique parlée notamment à Berlin, à Vienne et à Zurich.
+    - definition: Langue germanique parlée notamment en Allemagne, en Autriche et en Suisse.
       example: Il apprend l'allemand au collège.
 - lemma: aller
   category: v.
@@ -308,7 +309,6 @@
     - definition: Se déplacer vers un lieu.
       example: Nous allons à Marseille en train.
       synonyms: [se rendre, partir, filer (fam.)]
-      antonyms: [revenir]
     - definition: Être dans tel état de santé.
       example: Ma mère va beaucoup mieux.
       synonyms: [se porter, se sentir]
@@ -334,7 +334,7 @@
       antonyms: [éteindre]
     - definition: Faire fonctionner une lampe ou un appareil électrique.
       example: Allume l'ordinateur, s'il te plaît.
-      synonyms: [démarrer, brancher, ouvrir (fam.)]
+      synonyms: [démarrer, brancher]
       antonyms: [éteindre]
 - lemma: alors
   category: adv.
@@ -391,7 +391,7 @@
     - definition: Qui se rapporte aux États-Unis ou à leurs habitants.
       example: Elle aime le cinéma américain.
       synonyms: [états-unien]
-    - definition: Qui se rapporte au continent qui s'étend de l'Alaska à la Terre de Feu.
+    - definition: Du continent qui s'étend de l'Alaska à la Terre de Feu.
       example: Le maïs est une plante d'origine américaine.
 - lemma: ami
   category: n.
@@ -440,8 +440,8 @@
       example: Il est amoureux de sa voisine.
       synonyms: [épris, fou, entiché]
     - definition: Qui a un goût très vif pour quelque chose.
-      example: Elle est amoureuse de peinture italienne.
-      synonyms: [passionné, féru, fou]
+      example: Elle est amoureuse de la montagne.
+      synonyms: [épris, fou]
 - lemma: amuser
   category: v.
   senses:

@@ -13,7 +13,7 @@
       synonyms: [vieux, antique, ancestral, séculaire]
       antonyms: [récent, moderne, nouveau]
     - definition: Qui a cessé d'être ce qu'il était.
-      example: J'ai croisé mon ancien patron.
+      example: L'ancien propriétaire a refait la toiture.
       synonyms: [précédent]
       antonyms: [actuel, futur]
 - lemma: ange
@@ -22,7 +22,6 @@
   senses:
     - definition: Être céleste, messager de Dieu, souvent représenté avec des ailes.
       example: Deux anges ornent le portail de l'église.
-      synonyms: [chérubin, séraphin]
       antonyms: [démon]
     - definition: Personne d'une grande douceur ou d'une grande bonté.
       example: Merci, tu es un ange !
@@ -30,9 +29,8 @@
 - lemma: anglais
   category: adj.
   senses:
-    - definition: Qui se rapporte à la partie de la Grande-Bretagne où se trouve Londres, ou à ses habitants.
+    - definition: De l'Angleterre ou de ses habitants.
       example: J'aime l'humour anglais.
-      synonyms: [britannique]
 - lemma: anglais
   category: n.m.
   senses:
@@ -166,6 +164,9 @@
     - definition: Ensemble d'organes qui concourent à une même fonction.
       example: L'estomac fait partie de l'appareil digestif.
       synonyms: [système]
+    - definition: Poste téléphonique.
+      example: Qui est à l'appareil ?
+      synonyms: [téléphone]
   analogies:
     à la maison: [aspirateur, réfrigérateur, four, lave-linge, téléviseur]
     pour mesurer: [thermomètre, baromètre, balance, compteur, chronomètre]
@@ -197,7 +198,7 @@
       example: Personne n'a entendu ses appels.
       synonyms: [cri, signal]
     - definition: Communication téléphonique.
-      example: J'attends un appel important.
+      example: J'attends un appel important de la banque.
       synonyms: [communication]
     - definition: Invitation pressante à agir.
       example: Le maire a lancé un appel au calme.
@@ -301,7 +302,6 @@
     - definition: Être informé d'une nouvelle.
       example: J'ai appris la vérité par hasard.
       synonyms: [découvrir, savoir]
-      antonyms: [ignorer]
   analogies:
     ceux qui étudient: [élève, étudiant, apprenti, stagiaire, disciple, autodidacte]
     moyens d'étude: [leçon, cours, exercice, manuel, révision]
@@ -309,7 +309,7 @@
   category: v.
   senses:
     - definition: Mettre plus près.
-      example: Approche ta chaise de la table.
+      example: Approche ta chaise, tu verras mieux.
       synonyms: [rapprocher, avancer]
       antonyms: [éloigner, écarter]
     - definition: Être sur le point d'arriver.
@@ -350,7 +350,7 @@
 - lemma: arabe
   category: n.m.
   senses:
-    - definition: Langue sémitique dans laquelle est écrit le Coran.
+    - definition: Langue sémitique parlée du Maghreb au golfe Persique, dans laquelle est écrit le Coran.
       example: L'arabe s'écrit de droite à gauche.
 - lemma: arbre
   category: n.m.
@@ -375,7 +375,7 @@
   senses:
     - definition: Monnaie sous toutes ses formes, et richesse qu'elle représente.
       example: Il a gagné beaucoup d'argent.
-      synonyms: [sou (fam.), fric (fam.), pognon (pop.), blé (pop.), oseille (pop.)]
+      synonyms: [fric (fam.), pognon (pop.), blé (pop.), oseille (pop.)]
     - definition: Métal précieux blanc et brillant.
       example: Elle porte un bracelet en argent.
   analogies:
@@ -401,7 +401,6 @@
   senses:
     - definition: Ensemble des forces militaires d'un État.
       example: Elle s'est engagée dans l'armée.
-      synonyms: [troupe]
     - definition: Très grand nombre de personnes.
       labels: [figuré]
       example: Une armée de bénévoles nettoie la plage.
@@ -433,7 +432,7 @@
       example: Je lui ai arraché une promesse.
       synonyms: [soutirer, extorquer]
     - definition: Tirer quelqu'un d'un état ou d'un danger.
-      example: Le réveil l'arracha de son sommeil.
+      example: La sonnerie l'arracha du lit.
       synonyms: [tirer, sortir]
 - lemma: arranger
   category: v.
@@ -479,7 +478,6 @@
     - definition: Empêcher d'avancer ou de fonctionner.
       example: Le mécanicien a arrêté le train.
       synonyms: [stopper, immobiliser, bloquer]
-      antonyms: [démarrer]
     - definition: Ne pas continuer ce qu'on faisait.
       example: Il a arrêté de fumer.
       synonyms: [cesser, finir]

@@ -15,7 +15,7 @@
   senses:
     - definition: Parvenir au lieu où l'on se rendait.
       example: Nous arriverons au sommet avant midi.
-      synonyms: [parvenir, accéder]
+      synonyms: [parvenir]
       antonyms: [partir]
     - definition: Obtenir le résultat que l'on cherchait.
       example: Je n'arrive pas à ouvrir ce bocal.
@@ -61,7 +61,7 @@
   senses:
     - definition: Personne qui crée des œuvres, en particulier des tableaux ou des sculptures.
       example: L'artiste expose ses toiles à Bruxelles.
-      synonyms: [créateur, peintre, plasticien]
+      synonyms: [créateur, plasticien]
     - definition: Personne qui joue, chante ou danse devant un public.
       example: Les artistes reviennent saluer.
       synonyms: [interprète, comédien, acteur]
@@ -119,7 +119,6 @@
   senses:
     - definition: Être présent comme spectateur ou comme témoin.
       example: Nous avons assisté au concert.
-      antonyms: [manquer]
     - definition: Se tenir auprès de quelqu'un pour lui prêter son concours.
       example: Deux infirmiers assistent la chirurgienne.
       synonyms: [aider, seconder, épauler]
@@ -147,7 +146,7 @@
   senses:
     - definition: Contrat qui garantit une indemnité en cas de dommage, moyennant une cotisation.
       example: Mon assurance prend en charge le vol.
-      synonyms: [police, couverture, garantie]
+      synonyms: [police, couverture]
     - definition: Confiance en soi.
       example: Elle répond avec assurance.
       synonyms: [aplomb, aisance, fermeté]
@@ -166,7 +165,7 @@
       synonyms: [affirmer, certifier, garantir, jurer]
     - definition: Faire en sorte qu'une chose fonctionne ou ne manque pas.
       example: Un car assure la liaison avec la gare.
-      synonyms: [effectuer, faire, permettre]
+      synonyms: [effectuer, permettre]
     - definition: Garantir par contrat contre un risque.
       example: Ce contrat assure la maison contre l'incendie.
       synonyms: [couvrir, garantir]
@@ -174,6 +173,9 @@
       labels: [pronominal]
       example: Assurez-vous que la porte est fermée.
       synonyms: [vérifier, contrôler]
+    - definition: Se montrer à la hauteur.
+      example: Elle a assuré pendant l'entretien.
+      labels: [familier]
 - lemma: atelier
   category: n.m.
   etymology: De l'ancien français astelle, « éclat de bois ».
@@ -236,7 +238,10 @@
   etymology: Du latin attendere, « tendre vers ».
   senses:
     - definition: Rester quelque part jusqu'à la venue de quelqu'un ou de quelque chose.
-      example: J'attends depuis une heure devant le guichet.
+      example: J'attends le bus depuis une heure.
+      synonyms: [guetter]
+    - definition: Laisser passer du temps avant d'agir ou d'être servi.
+      example: Veuillez attendre quelques minutes.
       synonyms: [patienter, poireauter (fam.)]
     - definition: Compter sur quelque chose.
       example: Nous attendons beaucoup de cette rencontre.
@@ -264,6 +269,8 @@
     - definition: Geste qui montre que l'on pense à quelqu'un.
       example: Elle entoure son père de mille attentions.
       synonyms: [prévenance, égard, gentillesse]
+    - definition: S'emploie seul pour avertir d'un danger.
+      example: Attention, la marche est haute !
 - lemma: attirer
   category: v.
   senses:
@@ -369,10 +376,10 @@
   senses:
     - definition: Personne qui a écrit un livre ou créé une œuvre.
       example: C'est mon auteur préféré.
-      synonyms: [écrivain, romancier]
+      synonyms: [écrivain]
     - definition: Personne qui est à l'origine d'un acte.
       example: On recherche l'auteur de l'incendie.
-      synonyms: [responsable, instigateur]
+      synonyms: [responsable]
   analogies:
     selon le genre: [poète, dramaturge, essayiste, scénariste, parolier, biographe]
     publier: [manuscrit, éditeur, pseudonyme, dédicace, préface]
@@ -405,7 +412,6 @@
       synonyms: [fermeté, poigne, ascendant]
     - definition: Au pluriel, représentants de la puissance publique.
       example: Les autorités ont fermé la frontière.
-      synonyms: [gouvernement, administration]
     - definition: Personne dont le savoir est reconnu de tous.
       example: C'est une autorité en matière de droit.
       synonyms: [référence, sommité, expert]
@@ -458,7 +464,7 @@
       antonyms: [stagner, piétiner]
     - definition: Fixer à un moment plus proche que prévu.
       example: Nous avons avancé notre départ.
-      synonyms: [hâter, anticiper]
+      synonyms: [hâter]
       antonyms: [retarder, reporter]
     - definition: Proposer une idée comme digne d'examen.
       example: Elle avance une hypothèse audacieuse.
@@ -466,3 +472,6 @@
     - definition: Fournir une somme qui sera remboursée.
       example: Peux-tu m'avancer dix euros ?
       synonyms: [prêter]
+    - definition: Indiquer une heure plus tardive que l'heure réelle.
+      example: Ma montre avance de cinq minutes.
+      antonyms: [retarder]

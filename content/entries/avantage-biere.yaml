@@ -14,7 +14,7 @@
   senses:
     - definition: Temps qui n'est pas encore arrivé.
       example: Nul ne connaît l'avenir.
-      synonyms: [futur, lendemain]
+      synonyms: [futur]
       antonyms: [passé]
     - definition: Situation future d'une personne ou d'une chose.
       example: Elle s'inquiète pour l'avenir de ses enfants.
@@ -107,6 +107,8 @@
       synonyms: [tromper, duper, berner, rouler (fam.)]
     - definition: Sert d'auxiliaire pour former les temps composés de la plupart des verbes.
       example: Nous avons dîné tôt.
+    - definition: À la forme impersonnelle, avec « y », indique une présence ou le temps écoulé.
+      example: Il y a du pain sur la table.
 - lemma: avouer
   category: v.
   senses:
@@ -151,8 +153,8 @@
       example: Il baisa la main de la reine.
       synonyms: [embrasser]
     - definition: Avoir des relations sexuelles.
+      example: Ils ne pensent qu'à boire et à baiser.
       labels: [vulgaire]
-      example: Les personnages de ce roman ne pensent qu'à boire et à baiser.
 - lemma: baisser
   category: v.
   senses:
@@ -178,7 +180,7 @@
   senses:
     - definition: Faire aller alternativement d'un côté et de l'autre.
       example: Il marche en balançant les bras.
-      synonyms: [agiter, remuer]
+      synonyms: [agiter]
     - definition: Envoyer au loin ou mettre au rebut.
       labels: [familier]
       example: J'ai balancé ces vieux journaux.
@@ -215,6 +217,8 @@
     - definition: Support souple sur lequel on enregistre des sons ou des images.
       example: Les enquêteurs ont écouté la bande.
       synonyms: [enregistrement, cassette]
+    - definition: Suivi de « dessinée », récit fait d'une suite d'images.
+      example: Il lit une bande dessinée.
 - lemma: banque
   category: n.f.
   etymology: De l'italien banca, « banc, comptoir de changeur ».
@@ -287,6 +291,8 @@
     - definition: Ensemble des simples membres d'un parti ou d'un syndicat.
       example: La base a rejeté l'accord.
       antonyms: [direction]
+    - definition: Ensemble organisé de données informatiques.
+      example: La base est mise à jour chaque nuit.
 - lemma: baser
   category: v.
   senses:
@@ -324,7 +330,7 @@
     - definition: Construction qui abrite des personnes, des animaux ou des activités.
       example: Ce bâtiment date du siècle dernier.
       synonyms: [édifice, immeuble, construction, bâtisse]
-    - definition: Ensemble des métiers qui édifient et rénovent les immeubles.
+    - definition: Ensemble des métiers de la construction et de la rénovation.
       example: Il travaille dans le bâtiment.
       synonyms: [construction]
     - definition: Bateau de fort tonnage.
@@ -385,6 +391,8 @@
     - definition: Remarquable par sa taille ou son importance.
       example: Il a gagné une belle somme.
       synonyms: [gros, coquet, joli]
+    - definition: Après le verbe « avoir », marque qu'un effort reste sans effet.
+      example: J'ai beau chercher, je ne trouve rien.
 - lemma: beaucoup
   category: adv.
   etymology: De beau et coup.
@@ -420,7 +428,7 @@
 - lemma: belge
   category: adj.
   senses:
-    - definition: Qui se rapporte au royaume dont Bruxelles est la capitale, ou à ses habitants.
+    - definition: De la Belgique ou de ses habitants.
       example: La bande dessinée belge est célèbre.
 - lemma: ben
   category: adv.
@@ -431,9 +439,11 @@
 - lemma: besoin
   category: n.m.
   senses:
-    - definition: Sentiment d'un manque qui pousse à chercher ce qui est nécessaire.
+    - definition: Exigence née d'un manque, qui pousse à chercher ce qui est nécessaire.
       example: Il éprouve le besoin de parler.
       synonyms: [nécessité, envie, désir]
+    - definition: Après le verbe « avoir », marque qu'une personne ou une chose est nécessaire.
+      example: J'ai besoin de ton aide.
     - definition: État de celui qui manque d'argent pour vivre.
       example: Cette famille est dans le besoin.
       synonyms: [pauvreté, gêne, dénuement, misère]
@@ -443,7 +453,7 @@
   etymology: Du latin bestia.
   senses:
     - definition: Tout être vivant doué de mouvement, à l'exception de l'être humain.
-      example: Le fermier rentre ses bêtes.
+      example: Cette pauvre bête est blessée.
       synonyms: [animal]
 - lemma: bête
   category: adj.
@@ -493,7 +503,7 @@
       antonyms: [mal]
     - definition: Chose que l'on possède.
       example: Elle a légué tous ses biens.
-      synonyms: [possession, propriété, avoir, richesse]
+      synonyms: [possession, propriété, avoir]
 - lemma: bientôt
   category: adv.
   senses:

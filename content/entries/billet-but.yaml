@@ -40,6 +40,8 @@
     - definition: Où rien n'est écrit.
       example: Prenez une page blanche.
       synonyms: [vierge]
+    - definition: Qui a la peau claire.
+      example: Le portrait représente un homme blanc d'une trentaine d'années.
   analogies:
     nuances: [ivoire, crème, écru, nacré, laiteux]
     choses de cette couleur: [neige, lait, craie, lis, cygne, farine]
@@ -121,7 +123,7 @@
   category: v.
   senses:
     - definition: Empêcher de bouger.
-      example: Une cale bloque la roue.
+      example: Une pierre bloque la roue.
       synonyms: [immobiliser, coincer, caler]
       antonyms: [débloquer]
     - definition: Fermer un passage.
@@ -160,6 +162,8 @@
     - definition: Établissement où l'on va danser la nuit.
       example: Ils sortent en boîte le samedi.
       synonyms: [discothèque, club]
+    - definition: Réceptacle, réel ou électronique, où arrive le courrier.
+      example: J'ai trouvé ton message dans ma boîte.
   analogies:
     selon le contenu: [écrin, plumier, tabatière, bonbonnière, tirelire]
     éléments: [couvercle, fond, charnière, fermoir, compartiment]
@@ -210,7 +214,7 @@
   senses:
     - definition: Limite d'une surface ou d'un objet.
       example: Le verre est posé au bord de la table.
-      synonyms: [extrémité, rebord, bout]
+      synonyms: [rebord, bout]
       antonyms: [centre, milieu]
     - definition: Bande de terrain qui longe une étendue d'eau.
       example: Nous marchons sur le bord du fleuve.
@@ -245,7 +249,7 @@
       example: Ouvrez grand la bouche.
       synonyms: [bec (fam.), gueule (pop.)]
     - definition: Ouverture d'un conduit ou d'un passage souterrain.
-      example: Je t'attends devant la bouche de métro.
+      example: Je t'attends devant la bouche du métro.
       synonyms: [entrée, sortie]
   analogies:
     anatomie: [lèvre, langue, dent, gencive, palais, mâchoire]
@@ -344,7 +348,6 @@
       synonyms: [pustule, papule]
     - definition: Fleur qui n'est pas encore ouverte.
       example: Le rosier est couvert de boutons.
-      synonyms: [bourgeon]
 - lemma: branche
   category: n.f.
   etymology: Du bas latin branca, « patte ».
@@ -368,7 +371,6 @@
       synonyms: [accoudoir]
     - definition: Division d'un cours d'eau.
       example: L'île sépare les deux bras du fleuve.
-      synonyms: [branche]
   analogies:
     anatomie: [épaule, aisselle, coude, poignet, biceps, humérus]
     gestes: [enlacer, étreindre, brandir, gesticuler, accolade]
@@ -428,7 +430,7 @@
 - lemma: britannique
   category: adj.
   senses:
-    - definition: Qui se rapporte au Royaume-Uni ou à ses habitants.
+    - definition: Du Royaume-Uni ou de ses habitants.
       example: Le Parlement britannique siège à Londres.
 - lemma: bruit
   category: n.m.
@@ -454,11 +456,13 @@
       synonyms: [flamber, se consumer]
     - definition: Causer une lésion ou une vive douleur par la chaleur.
       example: Le thé m'a brûlé la langue.
-      synonyms: [ébouillanter]
     - definition: Passer sans s'arrêter là où on le devrait.
       example: Le motard a brûlé un feu rouge.
       synonyms: [griller (fam.)]
       antonyms: [respecter]
+    - definition: Être très désireux de faire quelque chose.
+      example: Elle brûle de tout raconter.
+      labels: [figuré]
   analogies:
     combustibles: [bois, charbon, gaz, essence, tourbe]
     ce qui reste: [cendre, braise, suie, fumée, tison]
@@ -489,13 +493,13 @@
   senses:
     - definition: Table sur laquelle on écrit ou on travaille.
       example: Le dossier est sur mon bureau.
-      synonyms: [table, secrétaire, pupitre]
+      synonyms: [table]
     - definition: Pièce ou lieu où l'on fait un travail administratif ou intellectuel.
       example: La directrice vous attend dans son bureau.
       synonyms: [cabinet]
     - definition: Établissement qui assure un service au public.
       example: Le bureau de poste ferme à midi.
-      synonyms: [agence, guichet]
+      synonyms: [agence]
     - definition: Ensemble des membres élus pour diriger une association ou une assemblée.
       example: Le bureau se réunit chaque mois.
       synonyms: [comité, direction]

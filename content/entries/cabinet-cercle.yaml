@@ -9,7 +9,7 @@
       synonyms: [gouvernement, ministère]
     - definition: Au pluriel, lieu où l'on fait ses besoins.
       example: Les cabinets sont au fond de la cour.
-      synonyms: [toilettes, latrines]
+      synonyms: [toilettes]
 - lemma: cacher
   category: v.
   senses:
@@ -39,7 +39,6 @@
   senses:
     - definition: Bordure rigide qui entoure un tableau, une photo ou un miroir.
       example: Le portrait est dans un cadre doré.
-      synonyms: [bordure]
     - definition: Ce qui entoure un lieu de vie ou une scène.
       example: L'hôtel est situé dans un cadre magnifique.
       synonyms: [décor, environnement, site, paysage]
@@ -71,7 +70,7 @@
       synonyms: [cageot, cagette, carton]
     - definition: Endroit d'un commerce où l'on paie, et tiroir où l'on garde l'argent.
       example: Il y a la queue à la caisse.
-      synonyms: [guichet, comptoir]
+      synonyms: [comptoir]
     - definition: Organisme qui gère des fonds.
       example: Elle a écrit à sa caisse de retraite.
     - definition: Véhicule automobile.
@@ -133,7 +132,7 @@
   senses:
     - definition: Personne avec qui l'on partage des études, un travail ou des jeux.
       example: Il a invité ses camarades de classe.
-      synonyms: [ami, compagnon, copain (fam.)]
+      synonyms: [compagnon, copain (fam.)]
     - definition: Nom que se donnent les membres de certains partis et syndicats.
       example: Camarades, la grève continue !
 - lemma: camp
@@ -167,7 +166,7 @@
 - lemma: canadien
   category: adj.
   senses:
-    - definition: Qui se rapporte au pays dont Ottawa est la capitale, ou à ses habitants.
+    - definition: Du Canada ou de ses habitants.
       example: L'hiver canadien est rigoureux.
 - lemma: canal
   category: n.m.
@@ -175,7 +174,6 @@
   senses:
     - definition: Voie d'eau creusée pour la navigation ou l'irrigation.
       example: Une péniche glisse sur le canal.
-      synonyms: [chenal]
     - definition: Tube naturel par lequel circule un liquide dans l'organisme.
       example: Le canal lacrymal est bouché.
       synonyms: [conduit]
@@ -191,7 +189,6 @@
   senses:
     - definition: Maladie due à la multiplication incontrôlée de cellules anormales.
       example: Elle a guéri d'un cancer du sein.
-      synonyms: [tumeur]
     - definition: Mal qui s'étend et ronge une société.
       labels: [figuré]
       example: La corruption est le cancer de ce régime.
@@ -222,7 +219,7 @@
   senses:
     - definition: Pouvoir de faire ou de comprendre quelque chose.
       example: Elle a une grande capacité d'adaptation.
-      synonyms: [faculté, aptitude, facilité]
+      synonyms: [faculté, facilité]
       antonyms: [incapacité]
     - definition: Quantité que peut recevoir un récipient ou un lieu.
       example: La cuve a une capacité de mille litres.
@@ -314,7 +311,7 @@
       example: À toi de distribuer les cartes.
     - definition: Petit document rigide qui atteste une identité, ouvre un droit ou permet de payer.
       example: Présentez votre carte à l'entrée.
-      synonyms: [badge, laissez-passer]
+      synonyms: [badge]
     - definition: Liste des plats d'un restaurant.
       example: Le serveur apporte la carte.
       synonyms: [menu]
@@ -343,7 +340,6 @@
     - definition: Mettre en morceaux par un choc ou une pression.
       example: J'ai cassé une assiette.
       synonyms: [briser, fracasser, péter (fam.)]
-      antonyms: [recoller]
     - definition: Mettre hors d'usage.
       example: Tu vas casser la télécommande.
       synonyms: [abîmer, détraquer, démolir, bousiller (fam.)]
@@ -392,6 +388,8 @@
       labels: [droit]
       example: L'avocat a gagné sa cause.
       synonyms: [procès, affaire]
+    - definition: Entre « à » et « de », introduit la raison d'un fait, souvent fâcheux.
+      example: Le match est annulé à cause de la pluie.
 - lemma: causer
   category: v.
   senses:
@@ -458,7 +456,7 @@
 - lemma: centaine
   category: n.f.
   senses:
-    - definition: Groupe de dix fois dix unités, exactement ou environ.
+    - definition: Groupe de cent unités, exactement ou environ.
       example: Une centaine de personnes attendaient.
 - lemma: central
   category: adj.

@@ -85,7 +85,7 @@
   senses:
     - definition: Température élevée, et sensation qu'elle produit.
       example: La chaleur nous empêche de dormir.
-      synonyms: [canicule, touffeur (litt.)]
+      synonyms: [touffeur (litt.)]
       antonyms: [froid, fraîcheur]
     - definition: Vivacité bienveillante des sentiments.
       example: Elle nous a remerciés avec chaleur.
@@ -154,9 +154,9 @@
       example: Tu as eu de la chance.
       synonyms: [veine (fam.), pot (fam.), bol (fam.)]
       antonyms: [malchance]
-    - definition: Degré auquel une chose risque de se produire.
+    - definition: Probabilité qu'une chose se produise.
       example: Ses chances de réussite sont minces.
-      synonyms: [probabilité, possibilité, perspective]
+      synonyms: [probabilité, possibilité]
     - definition: Moment favorable à saisir.
       example: Ne laisse pas passer cette chance.
       synonyms: [occasion, aubaine, opportunité]
@@ -186,6 +186,8 @@
       example: Il faut changer l'ampoule.
       synonyms: [remplacer]
       antonyms: [garder]
+    - definition: Quitter une chose pour en prendre une autre.
+      example: Elle a changé d'avis.
     - definition: Donner une monnaie pour en recevoir une autre.
       example: J'ai changé mes euros en dollars.
       synonyms: [convertir]
@@ -220,6 +222,8 @@
       labels: [littéraire]
       example: Le poète chante son pays natal.
       synonyms: [célébrer, glorifier, exalter]
+    - definition: Après « faire », extorquer quelque chose par la menace d'un scandale.
+      example: Il faisait chanter son ancien associé.
 - lemma: chanteur
   category: n.
   senses:
@@ -258,7 +262,7 @@
   senses:
     - definition: Qui porte ou contient beaucoup de choses.
       example: J'ai un emploi du temps chargé.
-      synonyms: [plein, rempli, dense, lourd]
+      synonyms: [rempli, dense, lourd]
       antonyms: [léger, vide]
     - definition: Qui a reçu la mission de faire quelque chose.
       example: Elle est chargée de l'accueil.
@@ -305,6 +309,9 @@
       labels: [pronominal]
       example: Je me charge du dessert.
       synonyms: [s'occuper]
+    - definition: Transférer des données dans la mémoire d'un appareil.
+      example: Le navigateur charge la page.
+      labels: [informatique]
 - lemma: charmant
   category: adj.
   senses:
@@ -409,7 +416,7 @@
       synonyms: [itinéraire, trajet, route, parcours]
     - definition: Conduite à tenir pour atteindre un but.
       example: Elle est sur le chemin de la réussite.
-      synonyms: [voie, route]
+      synonyms: [voie]
   analogies:
     le long du parcours: [ornière, talus, fossé, borne, carrefour]
     ceux qui marchent: [promeneur, randonneur, pèlerin, vagabond, marcheur]
@@ -445,7 +452,7 @@
       example: Elle cherche un appartement.
       synonyms: [rechercher]
     - definition: Faire des efforts pour parvenir à un résultat.
-      example: Il cherche à comprendre.
+      example: Il cherche à comprendre ce qui s'est passé.
       synonyms: [essayer, tenter, s'efforcer, tâcher]
     - definition: Après « aller » ou « venir », rejoindre pour ramener avec soi.
       example: Je viendrai te chercher à la gare.
@@ -506,6 +513,8 @@
     - definition: Valeur à laquelle s'élève une quantité.
       example: Le chiffre des dépenses a doublé.
       synonyms: [montant, total, somme]
+    - definition: Suivi de « d'affaires », total des ventes d'une entreprise.
+      example: Le chiffre d'affaires a augmenté.
   analogies:
     numération: [unité, dizaine, centaine, millier, virgule, zéro]
     données: [statistique, pourcentage, taux, moyenne, indice]

@@ -1,12 +1,12 @@
 - lemma: chinois
   category: adj.
   senses:
-    - definition: Qui se rapporte au pays dont Pékin est la capitale, ou à ses habitants.
+    - definition: De la Chine ou de ses habitants.
       example: Il pratique la calligraphie chinoise.
 - lemma: chinois
   category: n.m.
   senses:
-    - definition: Ensemble de langues d'Asie écrites en idéogrammes, dont la principale est celle de Pékin.
+    - definition: Langue de la Chine, écrite en sinogrammes, dont la forme officielle est le mandarin.
       example: Elle parle couramment le chinois.
       synonyms: [mandarin]
     - definition: Ustensile conique servant à filtrer les sauces.
@@ -58,7 +58,6 @@
       synonyms: [fait, événement, phénomène]
     - definition: Au pluriel, la situation telle qu'elle est.
       example: Il faut regarder les choses en face.
-      synonyms: [réalité]
 - lemma: chrétien
   category: adj.
   etymology: Du latin christianus.
@@ -152,7 +151,7 @@
   senses:
     - definition: Agglomération importante, souvent chargée d'histoire.
       example: Bruges est une ancienne cité marchande.
-      synonyms: [ville, métropole]
+      synonyms: [ville]
     - definition: Groupe d'immeubles d'habitation formant un ensemble.
       example: Il a grandi dans une cité de banlieue.
       synonyms: [quartier]
@@ -243,6 +242,8 @@
     - definition: Ensemble de choses qui ont des caractères communs ou un même rang.
       example: C'est une nouvelle classe de médicaments.
       synonyms: [catégorie, famille, type, groupe]
+    - definition: Niveau de confort dans un moyen de transport.
+      example: Nous voyageons en seconde classe.
     - definition: Qualité de celui qui a une allure remarquable.
       example: Cette femme a beaucoup de classe.
       synonyms: [distinction, élégance, allure, chic]
@@ -286,7 +287,7 @@
       example: Il porte un costume classique.
       synonyms: [sobre, traditionnel, strict]
       antonyms: [excentrique]
-    - definition: Qui appartient à la grande tradition savante des arts et des lettres.
+    - definition: Qui appartient à la tradition savante des arts et des lettres, et fait autorité.
       example: Elle écoute de la musique classique.
 - lemma: clé
   category: n.f.
@@ -302,6 +303,9 @@
     - definition: Signe placé en tête d'une portée pour fixer le nom des notes.
       labels: [musique]
       example: Le violon se lit en clé de sol.
+    - definition: Petit support de données que l'on branche sur un ordinateur.
+      example: Copie les photos sur ma clé.
+      labels: [informatique]
   analogies:
     fermetures: [serrure, verrou, cadenas, pêne, barillet]
     au quotidien: [trousseau, porte-clés, double, passe-partout, serrurier]
@@ -349,7 +353,7 @@
       synonyms: [législation, réglementation]
     - definition: Système de signes convenus pour transmettre un message.
       example: Les espions utilisaient un code secret.
-      synonyms: [chiffre, langage]
+      synonyms: [langage]
     - definition: Texte d'un programme informatique.
       example: Elle relit le code de l'application.
 - lemma: coin
@@ -404,7 +408,7 @@
   senses:
     - definition: Personne qui travaille dans le même établissement ou exerce la même fonction qu'une autre.
       example: Je déjeune avec mes collègues.
-      synonyms: [confrère, collaborateur]
+      synonyms: [confrère]
 - lemma: coller
   category: v.
   senses:
@@ -445,7 +449,6 @@
       synonyms: [affronter]
     - definition: S'employer à faire reculer un mal ou une idée.
       example: Ce plan vise à combattre la pauvreté.
-      synonyms: [enrayer, endiguer, juguler]
       antonyms: [favoriser]
 - lemma: comité
   category: n.m.

@@ -5,9 +5,8 @@
       example: Les échanges commerciaux se développent.
       synonyms: [marchand]
     - definition: Conçu avant tout pour rapporter de l'argent.
-      labels: [péjoratif]
       example: Son dernier film est très commercial.
-      synonyms: [racoleur]
+      labels: [péjoratif]
 - lemma: commettre
   category: v.
   etymology: Du latin committere.
@@ -33,7 +32,7 @@
       synonyms: [comité, conseil]
     - definition: Part du prix qui revient à un intermédiaire.
       example: L'agent touche une commission sur chaque vente.
-      synonyms: [pourcentage, prime, courtage]
+      synonyms: [pourcentage, courtage]
     - definition: Message ou service dont on se charge pour autrui.
       example: Je lui transmettrai la commission.
       synonyms: [message]
@@ -92,7 +91,7 @@
   senses:
     - definition: Fait d'être auprès de quelqu'un.
       example: J'apprécie sa compagnie.
-      synonyms: [présence, société, fréquentation]
+      synonyms: [présence, fréquentation, société (litt.)]
       antonyms: [solitude]
     - definition: Grande entreprise, surtout de transport ou d'assurances.
       example: Il est pilote dans une compagnie aérienne.
@@ -124,7 +123,7 @@
       synonyms: [confronter, rapprocher, collationner]
     - definition: Présenter une chose comme semblable à une autre.
       example: Le poète compare la vie à un voyage.
-      synonyms: [assimiler, identifier]
+      synonyms: [assimiler]
 - lemma: compétence
   category: n.f.
   senses:
@@ -272,6 +271,10 @@
     - definition: Accès personnel à un service en ligne.
       example: Elle a supprimé son compte.
       synonyms: [profil]
+    - definition: Après « se rendre », marque que l'on s'aperçoit de quelque chose.
+      example: Il s'est rendu compte de son erreur.
+    - definition: Après « tenir », marque que l'on prend une chose en considération.
+      example: Nous tiendrons compte de vos remarques.
 - lemma: compter
   category: v.
   etymology: Du latin computare, « calculer ».
@@ -279,6 +282,8 @@
     - definition: Déterminer le nombre d'éléments d'un ensemble.
       example: Le berger compte ses moutons.
       synonyms: [dénombrer, recenser]
+    - definition: Énoncer la suite des nombres.
+      example: Elle sait compter jusqu'à cent.
     - definition: Avoir l'intention de faire quelque chose.
       example: Je compte partir demain.
       synonyms: [penser, espérer]
@@ -295,7 +300,7 @@
   category: n.m.
   etymology: Du latin comes, comitis, « compagnon ».
   senses:
-    - definition: Noble dont le titre vient juste au-dessous de celui de marquis.
+    - definition: Noble dont le titre se situe entre ceux de marquis et de vicomte.
       example: Le comte de Toulouse était un puissant seigneur.
   analogies:
     titres de noblesse: [prince, duc, marquis, vicomte, baron, chevalier]
@@ -342,7 +347,7 @@
   senses:
     - definition: Avoir rapport à quelqu'un ou à quelque chose.
       example: Cette mesure concerne tous les salariés.
-      synonyms: [toucher, viser, intéresser, regarder]
+      synonyms: [toucher, viser, intéresser]
 - lemma: concert
   category: n.m.
   etymology: De l'italien concerto, « accord ».
@@ -389,7 +394,7 @@
   senses:
     - definition: Partie qui termine un texte ou un récit.
       example: Il me reste à rédiger la conclusion.
-      synonyms: [fin, épilogue, dénouement]
+      synonyms: [fin, épilogue]
       antonyms: [introduction]
     - definition: Conséquence tirée d'un raisonnement.
       example: Quelle conclusion tirez-vous de ces faits ?
@@ -423,10 +428,10 @@
       synonyms: [exigence, critère, obligation]
     - definition: Au pluriel, ensemble des faits qui entourent une action.
       example: Ils travaillent dans des conditions difficiles.
-      synonyms: [circonstance, contexte]
+      synonyms: [circonstance]
     - definition: Disposition du corps.
-      example: L'athlète est en excellente condition.
-      synonyms: [forme, santé]
+      example: L'athlète est en excellente condition physique.
+      synonyms: [forme]
     - definition: Place occupée dans la société ou dans le monde.
       example: Il est de condition modeste.
       synonyms: [milieu, origine, rang]
@@ -478,7 +483,7 @@
     - definition: Sentiment d'être à la hauteur.
       example: Elle aborde l'examen avec confiance.
       synonyms: [assurance, sérénité, optimisme]
-      antonyms: [appréhension, doute]
+      antonyms: [appréhension]
 - lemma: confier
   category: v.
   senses:

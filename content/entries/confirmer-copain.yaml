@@ -28,7 +28,7 @@
   senses:
     - definition: Prendre une personne ou une chose pour une autre.
       example: Je confonds toujours leurs prénoms.
-      synonyms: [mélanger, intervertir]
+      synonyms: [mélanger]
       antonyms: [distinguer]
     - definition: Prouver publiquement la faute de quelqu'un.
       example: Ses empreintes ont permis de le confondre.
@@ -43,7 +43,7 @@
   senses:
     - definition: Période pendant laquelle on est autorisé à ne pas travailler.
       example: J'ai pris une semaine de congé.
-      synonyms: [vacances, repos, permission]
+      synonyms: [vacances, repos]
     - definition: Avis qui met fin à un bail ou à un emploi.
       example: Le locataire a donné son congé.
       synonyms: [préavis]
@@ -71,7 +71,6 @@
       antonyms: [ignorer]
     - definition: Avoir déjà rencontré quelqu'un ou fréquenté un lieu.
       example: Je le connais depuis l'enfance.
-      synonyms: [fréquenter, côtoyer]
     - definition: Faire l'expérience de quelque chose.
       example: Ils ont connu des années difficiles.
       synonyms: [vivre, traverser, subir]
@@ -184,8 +183,7 @@
   category: v.
   senses:
     - definition: Avoir pour nature ou pour objet.
-      example: Le bonheur consiste dans les petites choses.
-      synonyms: [résider]
+      example: Son travail consiste à accueillir les visiteurs.
     - definition: Être formé de certains éléments.
       example: Le repas consiste en une soupe et un fruit.
 - lemma: consommation
@@ -227,7 +225,6 @@
   senses:
     - definition: Loi fondamentale qui organise les pouvoirs d'un État.
       example: Le pays s'est doté d'une nouvelle constitution.
-      synonyms: [charte]
     - definition: Action de mettre sur pied.
       example: La constitution du dossier prend du temps.
       synonyms: [élaboration, établissement, création, formation]
@@ -280,7 +277,6 @@
   senses:
     - definition: État de deux corps qui se touchent.
       example: Le contact du métal froid la fit frissonner.
-      synonyms: [toucher, effleurement]
     - definition: Lien établi entre des personnes.
       example: Nous sommes restés en contact.
       synonyms: [relation, rapport, liaison]
@@ -324,6 +320,8 @@
       example: J'ignore le contenu de cette lettre.
       synonyms: [teneur, substance, fond]
       antonyms: [forme]
+    - definition: Texte, image ou vidéo diffusés en ligne.
+      example: Ce site propose des contenus gratuits.
 - lemma: contexte
   category: n.m.
   etymology: Du latin contextus, « assemblage ».
@@ -362,6 +360,8 @@
     - definition: Ce qui diffère du tout au tout d'une autre chose.
       example: Il fait le contraire de ce qu'il dit.
       synonyms: [inverse, opposé]
+    - definition: Précédé de « au », introduit une affirmation opposée à la précédente.
+      example: Tu ne me déranges pas, au contraire.
 - lemma: contrat
   category: n.m.
   etymology: Du latin contractus.
@@ -430,7 +430,7 @@
       synonyms: [aller, plaire, agréer (sout.)]
       antonyms: [déplaire]
     - definition: Arrêter d'un commun accord.
-      example: Nous avons convenu de nous revoir.
+      example: Nous sommes convenus de nous revoir.
       synonyms: [décider, prévoir]
     - definition: Tenir pour vrai ce que l'on contestait.
       example: Je conviens que j'ai eu tort.

@@ -37,7 +37,6 @@
       synonyms: [substance, matière]
     - definition: Ensemble des personnes d'une même profession.
       example: Le corps enseignant est en grève.
-      synonyms: [personnel]
     - definition: Partie principale d'une chose.
       example: La note figure dans le corps du texte.
   analogies:
@@ -83,6 +82,8 @@
     - definition: Groupe que l'on soutient contre un autre.
       example: Je suis de ton côté.
       synonyms: [camp, parti, bord]
+    - definition: Précédé de « à », marque la proximité.
+      example: La boulangerie est juste à côté.
 - lemma: côte
   category: n.f.
   etymology: Du latin costa, « flanc ».
@@ -193,6 +194,8 @@
     - definition: Chacune des fois où l'on tente quelque chose.
       example: Elle a réussi au premier coup.
       synonyms: [essai, tentative]
+    - definition: Précédé de « tout à », marque la soudaineté.
+      example: Tout à coup, la lumière s'est éteinte.
   analogies:
     donnés de la main: [gifle, claque, tape, uppercut, crochet]
     traces: [bleu, bosse, ecchymose, contusion, hématome]
@@ -256,7 +259,6 @@
   senses:
     - definition: Espace découvert entouré de murs ou de bâtiments.
       example: Les enfants jouent dans la cour.
-      synonyms: [patio]
     - definition: Résidence et entourage d'un souverain.
       example: Toute la cour suivit le roi à Versailles.
       synonyms: [suite, entourage]
@@ -293,12 +295,14 @@
     - definition: S'exposer à un danger.
       example: Vous courez un grand risque.
       synonyms: [prendre]
+    - definition: Participer à une épreuve de vitesse.
+      example: Elle a couru le marathon.
+      synonyms: [disputer]
 - lemma: course
   category: n.f.
   senses:
     - definition: Action de se déplacer à vives foulées.
       example: Elle était essoufflée par sa course.
-      synonyms: [galopade, cavalcade]
     - definition: Compétition de vitesse.
       example: Il a gagné la course.
       synonyms: [épreuve]
@@ -317,7 +321,6 @@
   senses:
     - definition: Qui a peu de longueur.
       example: Il a les cheveux courts.
-      synonyms: [ras]
       antonyms: [long]
     - definition: Qui dure peu.
       example: Nous ferons une courte pause.
@@ -348,7 +351,7 @@
   senses:
     - definition: Instrument tranchant formé d'une lame et d'un manche.
       example: Ce couteau est mal aiguisé.
-      synonyms: [lame, canif]
+      synonyms: [lame]
     - definition: Coquillage long et étroit qui s'enfonce dans le sable.
       example: On pêche les couteaux à marée basse.
   analogies:
@@ -396,7 +399,6 @@
       synonyms: [plaid]
     - definition: Partie extérieure d'un livre ou d'un magazine.
       example: Le titre figure sur la couverture.
-      synonyms: [jaquette]
     - definition: Garantie contre un risque.
       example: Ce contrat offre une bonne couverture.
       synonyms: [protection, garantie]
@@ -441,7 +443,6 @@
       antonyms: [espérer, souhaiter]
     - definition: Mal supporter quelque chose.
       example: Cette plante craint le gel.
-      synonyms: [redouter]
 - lemma: création
   category: n.f.
   senses:
@@ -567,7 +568,6 @@
     - definition: Tenir pour vrai un propos, ou pour sincère celui qui le tient.
       example: Personne n'a cru son histoire.
       synonyms: [admettre, avaler (fam.), gober (fam.)]
-      antonyms: [douter]
     - definition: Tenir pour probable.
       example: Je crois qu'il va pleuvoir.
       synonyms: [penser, supposer, présumer, estimer]

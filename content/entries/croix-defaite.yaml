@@ -4,12 +4,11 @@
   senses:
     - definition: Poteau muni d'une traverse, ancien instrument de supplice devenu le symbole du christianisme.
       example: Une croix de pierre se dresse au carrefour.
-      synonyms: [calvaire, crucifix]
+      synonyms: [calvaire]
     - definition: Marque formée de deux traits qui se coupent.
       example: Mettez une croix dans la case.
     - definition: Insigne à plusieurs branches d'un ordre honorifique.
       example: Il a reçu la croix de guerre.
-      synonyms: [décoration, médaille]
 - lemma: cru
   category: adj.
   etymology: Du latin crudus, « saignant ».
@@ -28,7 +27,7 @@
 - lemma: cru
   category: n.m.
   senses:
-    - definition: Terroir viticole, et produit que l'on en tire.
+    - definition: Terroir viticole, et vin que l'on en tire.
       example: Nous avons goûté un cru réputé.
       synonyms: [vin]
 - lemma: cuisine
@@ -41,9 +40,9 @@
       example: J'aime la cuisine italienne.
       synonyms: [gastronomie, nourriture]
     - definition: Ensemble d'arrangements peu avouables.
-      labels: [familier]
       example: Cette cuisine électorale lasse les citoyens.
-      synonyms: [manœuvre, magouille (fam.), tambouille (fam.)]
+      labels: [familier]
+      synonyms: [magouille (fam.), tambouille (fam.)]
   analogies:
     ustensiles: [casserole, poêle, marmite, fouet, louche, passoire]
     modes de préparation: [bouillir, rôtir, griller, frire, mijoter, braiser]
@@ -122,6 +121,8 @@
       synonyms: [ardeur, entrain, zèle]
     - definition: Une des deux couleurs rouges d'un jeu de cartes, l'autre étant le carreau.
       example: Elle a joué l'as de cœur.
+    - definition: Précédé de « par », de mémoire et sans erreur.
+      example: Elle sait ce poème par cœur.
   analogies:
     anatomie: [oreillette, ventricule, valve, aorte, myocarde]
     rythme: [battement, pouls, pulsation, systole, diastole]
@@ -282,7 +283,7 @@
   senses:
     - definition: Ne pas répondre aux espoirs de quelqu'un.
       example: Ce résultat m'a beaucoup déçu.
-      synonyms: [désappointer, dépiter, désenchanter]
+      synonyms: [désappointer, dépiter]
       antonyms: [satisfaire, combler]
 - lemma: décider
   category: v.

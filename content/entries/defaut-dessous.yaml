@@ -44,6 +44,9 @@
       antonyms: [accusation]
     - definition: Longue dent qui sort de la bouche de certains mammifères.
       example: Les défenses de l'éléphant sont en ivoire.
+    - definition: Dans un sport d'équipe, ensemble des joueurs qui protègent leur but.
+      example: La défense a bien résisté.
+      antonyms: [attaque]
   analogies:
     ouvrages de défense: [rempart, muraille, bastion, citadelle, tranchée, barricade]
     défense en justice: [avocat, plaidoirie, alibi, témoin, acquittement]
@@ -53,7 +56,7 @@
   senses:
     - definition: Énoncé qui donne le sens d'un mot ou les caractères d'une notion.
       example: Cherche la définition de ce terme.
-      synonyms: [signification, explication, description]
+      synonyms: [signification, explication]
     - definition: Nombre de points dont se compose une image.
       example: Cet écran offre une excellente définition.
       synonyms: [résolution, netteté, précision]
@@ -77,7 +80,7 @@
       example: Il fait trente degrés à l'ombre.
     - definition: Niveau atteint dans une progression ou une hiérarchie.
       example: Elle est parvenue au plus haut degré de son art.
-      synonyms: [niveau, échelon, stade, palier]
+      synonyms: [niveau, échelon, stade]
 - lemma: dehors
   category: adv.
   senses:
@@ -99,7 +102,7 @@
   senses:
     - definition: Repas du milieu de la journée.
       example: Le déjeuner est servi à midi et demi.
-      synonyms: [repas, dîner (Québec)]
+      synonyms: [dîner (Québec)]
     - definition: Repas du matin, au Canada, en Belgique et en Suisse.
       example: Il prend des tartines au déjeuner.
       synonyms: [petit-déjeuner]
@@ -117,7 +120,7 @@
   senses:
     - definition: Temps accordé pour faire quelque chose.
       example: Vous avez un délai de quinze jours pour répondre.
-      synonyms: [période, temps, durée]
+      synonyms: [période, durée]
     - definition: Temps supplémentaire obtenu avant une échéance.
       example: Il a demandé un délai à son propriétaire.
       synonyms: [sursis, répit, report, prolongation]
@@ -140,7 +143,6 @@
       synonyms: [réclamer, solliciter, revendiquer, quémander (péj.)]
     - definition: Poser une question pour connaître quelque chose.
       example: Il m'a demandé l'heure.
-      antonyms: [répondre]
     - definition: Rendre nécessaire.
       example: Ce travail demande de la patience.
       synonyms: [exiger, nécessiter, réclamer, requérir (sout.)]
@@ -175,7 +177,6 @@
   senses:
     - definition: Qui représente la moitié d'une unité.
       example: Le trajet dure une heure et demie.
-      antonyms: [entier]
 - lemma: démontrer
   category: v.
   senses:
@@ -256,7 +257,6 @@
   senses:
     - definition: Être déterminé par autre chose.
       example: La récolte dépend de la pluie.
-      synonyms: [découler, résulter]
     - definition: Être sous l'autorité ou à la charge de quelqu'un.
       example: Ce musée dépend du ministère.
       synonyms: [relever]
@@ -309,6 +309,9 @@
     - definition: Dire en justice ce que l'on sait.
       example: Elle a déposé contre son ancien patron.
       synonyms: [témoigner]
+    - definition: Tomber au fond d'un liquide ou former une couche sur une surface.
+      example: La poussière se dépose sur les meubles.
+      labels: [pronominal]
 - lemma: député
   category: n.
   etymology: Du bas latin deputatus, « délégué ».
@@ -359,6 +362,9 @@
       example: Il a descendu l'escalier quatre à quatre.
       synonyms: [dévaler, dégringoler (fam.)]
       antonyms: [monter, gravir]
+    - definition: Porter en un lieu plus bas.
+      example: Peux-tu descendre les valises ?
+      antonyms: [monter]
     - definition: Quitter un véhicule.
       example: Les voyageurs descendent du train.
       synonyms: [sortir, débarquer]
@@ -369,13 +375,12 @@
       antonyms: [augmenter]
     - definition: Avoir pour ancêtre.
       example: Elle descend d'une famille de marins.
-      synonyms: [venir, sortir]
 - lemma: description
   category: n.f.
   senses:
     - definition: Présentation en mots de l'aspect d'un être, d'un lieu ou d'une chose.
       example: Le témoin a donné une description précise du voleur.
-      synonyms: [portrait, signalement, peinture, tableau]
+      synonyms: [portrait, signalement]
 - lemma: désigner
   category: v.
   etymology: Du latin designare, « marquer d'un signe ».
@@ -458,11 +463,11 @@
   senses:
     - definition: Face ou partie inférieure d'une chose.
       example: Le dessous de la casserole est noirci.
-      synonyms: [fond, base]
+      synonyms: [fond]
       antonyms: [dessus]
-    - definition: Aspects cachés d'une affaire.
+    - definition: Au pluriel, aspects cachés d'une affaire.
       example: Ce livre révèle les dessous de la négociation.
       synonyms: [secret, coulisse]
-    - definition: Pièces de lingerie portées à même la peau.
+    - definition: Au pluriel, pièces de lingerie portées à même la peau.
       example: Elle a acheté des dessous en soie.
       synonyms: [sous-vêtement]

@@ -15,7 +15,7 @@
   senses:
     - definition: Texte prononcé devant un public.
       example: Le maire a prononcé un bref discours.
-      synonyms: [allocution, harangue, laïus (fam.), speech (fam.)]
+      synonyms: [allocution, laïus (fam.), speech (fam.)]
     - definition: Ensemble des idées qu'une personne ou un groupe exprime.
       example: Il tient un discours rassurant.
       synonyms: [langage, propos]
@@ -38,7 +38,7 @@
   senses:
     - definition: Personne autrefois employée au service d'une maison.
       example: Le comte sonna son domestique.
-      synonyms: [serviteur, valet, laquais]
+      synonyms: [serviteur, valet]
       antonyms: [maître]
 - lemma: élève
   category: n.
@@ -88,7 +88,6 @@
       example: Une couche de glace recouvre l'étang.
     - definition: Dessert congelé à base de lait ou de fruits.
       example: Je voudrais une glace à la fraise.
-      synonyms: [sorbet]
     - definition: Plaque de verre qui renvoie les images.
       example: Il se regarde dans la glace.
       synonyms: [miroir]

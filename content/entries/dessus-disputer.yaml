@@ -9,7 +9,7 @@
   senses:
     - definition: Face ou partie supérieure d'une chose.
       example: Essuie le dessus de l'armoire.
-      synonyms: [haut, sommet]
+      synonyms: [haut]
       antonyms: [dessous]
     - definition: Position de supériorité dans une lutte.
       example: Notre équipe a pris le dessus.
@@ -46,7 +46,7 @@
       synonyms: [établir, identifier, préciser, définir]
     - definition: Être la cause directe de quelque chose.
       example: Ce choix déterminera toute sa carrière.
-      synonyms: [conditionner, orienter, commander]
+      synonyms: [conditionner, commander]
     - definition: Amener quelqu'un à agir.
       example: Ta lettre m'a déterminé à partir.
       synonyms: [décider, pousser, inciter]
@@ -131,13 +131,17 @@
     - definition: Mettre au point un produit, un logiciel.
       example: Ils développent une application de dessin.
       synonyms: [concevoir, élaborer, créer]
+    - definition: Prendre de l'ampleur.
+      example: La ville s'est beaucoup développée.
+      labels: [pronominal]
+      synonyms: [croître, grandir, s'étendre]
+      antonyms: [décliner]
 - lemma: devenir
   category: v.
   etymology: Du latin devenire, « arriver à ».
   senses:
     - definition: Passer à un nouvel état.
-      example: Il devient vieux.
-      synonyms: [se faire]
+      example: Elle est devenue médecin.
       antonyms: [rester]
     - definition: Avoir tel sort, se trouver dans telle situation.
       example: Que sont devenus tes amis d'enfance ?
@@ -177,7 +181,7 @@
   senses:
     - definition: Esprit du mal, dans la tradition chrétienne.
       example: Faust vend son âme au diable.
-      synonyms: [démon, malin]
+      synonyms: [démon, malin (litt.)]
     - definition: Enfant turbulent.
       example: Ce petit diable ne tient pas en place.
       synonyms: [garnement, chenapan, polisson, coquin]
@@ -193,7 +197,7 @@
   senses:
     - definition: Ouvrage qui classe les mots d'une langue et en donne le sens ou la traduction.
       example: Vérifie ce terme dans le dictionnaire.
-      synonyms: [lexique, glossaire, dico (fam.)]
+      synonyms: [lexique, dico (fam.)]
   analogies:
     contenu d'un dictionnaire: [entrée, définition, exemple, étymologie, synonyme, citation]
     ouvrages voisins: [encyclopédie, thésaurus, grammaire, index, répertoire]
@@ -217,7 +221,7 @@
   senses:
     - definition: Ce qui empêche deux êtres ou deux choses d'être semblables.
       example: Je ne vois aucune différence entre ces deux versions.
-      synonyms: [écart, divergence, dissemblance, nuance]
+      synonyms: [divergence, dissemblance, nuance]
       antonyms: [ressemblance, similitude]
     - definition: Résultat d'une soustraction, écart entre deux quantités.
       example: Donne vingt euros, je paierai la différence.
@@ -315,6 +319,8 @@
       labels: [familier]
       example: Une promenade, ça te dit ?
       synonyms: [tenter, plaire, chanter (fam.)]
+    - definition: Après « vouloir », avoir pour sens.
+      example: Que veut dire ce mot ?
   analogies:
     dire tout bas: [murmurer, chuchoter, susurrer, marmonner, souffler]
     dire un secret: [avouer, confier, révéler, divulguer, ébruiter]
@@ -339,7 +345,7 @@
   senses:
     - definition: Sans détour ni étape.
       example: Je rentre directement chez moi.
-      synonyms: [droit, aussitôt, immédiatement]
+      synonyms: [droit]
     - definition: Sans intermédiaire.
       example: Cette mesure vous concerne directement.
       synonyms: [personnellement]
@@ -427,6 +433,10 @@
       example: Cette coutume risque de disparaître.
       synonyms: [s'éteindre, mourir, se perdre]
       antonyms: [subsister]
+    - definition: Cesser de vivre.
+      example: Ce grand acteur vient de disparaître.
+      labels: [soutenu]
+      synonyms: [mourir, décéder, s'éteindre]
 - lemma: disparu
   category: adj.
   senses:

@@ -21,7 +21,7 @@
       synonyms: [écart, intervalle, espace, écartement]
     - definition: Attitude de celui qui ne s'implique pas ou refuse la familiarité.
       example: Il en parle avec une certaine distance.
-      synonyms: [recul, détachement, réserve, froideur]
+      synonyms: [recul, détachement, réserve]
   analogies:
     unités de distance: [mètre, kilomètre, mille, lieue, année-lumière]
 - lemma: distinguer
@@ -68,7 +68,7 @@
 - lemma: dizaine
   category: n.f.
   senses:
-    - definition: Groupe de deux fois cinq unités, exactement ou à peu près.
+    - definition: Groupe de dix unités, exactement ou à peu près.
       example: Une dizaine de personnes attendaient.
 - lemma: docteur
   category: n.
@@ -76,7 +76,7 @@
   senses:
     - definition: Personne habilitée à soigner les malades.
       example: Il faut appeler le docteur.
-      synonyms: [médecin, praticien, toubib (fam.)]
+      synonyms: [médecin, toubib (fam.)]
     - definition: Titulaire du grade universitaire obtenu après une thèse.
       example: Elle est docteur en physique.
   analogies:
@@ -186,7 +186,7 @@
   senses:
     - definition: Être plongé dans le sommeil.
       example: Le bébé dort dans son berceau.
-      synonyms: [sommeiller, reposer, roupiller (fam.), pioncer (pop.)]
+      synonyms: [sommeiller, roupiller (fam.), pioncer (pop.), reposer (litt.)]
       antonyms: [veiller]
     - definition: Rester inutilisé ou oublié.
       labels: [figuré]
@@ -277,6 +277,8 @@
     - definition: Manque de confiance envers quelqu'un ou quelque chose.
       example: J'ai des doutes sur son honnêteté.
       synonyms: [soupçon, réserve, inquiétude]
+    - definition: Précédé de « sans », marque la probabilité.
+      example: Il a sans doute manqué son train.
 - lemma: douter
   category: v.
   etymology: Du latin dubitare, « hésiter ».
@@ -312,6 +314,9 @@
       example: Je préfère le cidre doux.
       synonyms: [sucré]
       antonyms: [amer, acide]
+    - definition: Se dit d'une eau qui n'est pas salée.
+      example: La carpe vit en eau douce.
+      antonyms: [salé]
 - lemma: dresser
   category: v.
   senses:
@@ -351,7 +356,7 @@
   senses:
     - definition: Qui ne présente ni courbe ni inclinaison.
       example: La route est droite jusqu'au village.
-      synonyms: [rectiligne, direct]
+      synonyms: [rectiligne]
       antonyms: [courbe, sinueux, tordu]
     - definition: Situé du côté opposé à celui du cœur.
       example: Levez la main droite.
@@ -411,7 +416,7 @@
   senses:
     - definition: Temps qui s'écoule entre le début et la fin de quelque chose.
       example: Quelle est la durée du trajet ?
-      synonyms: [temps, longueur]
+      synonyms: [longueur]
   analogies:
     unités de durée: [seconde, minute, heure, jour, semaine, année, siècle]
     de courte durée: [bref, éphémère, fugace, passager, provisoire]
@@ -445,13 +450,13 @@
   senses:
     - definition: Action de céder une chose pour en recevoir une autre.
       example: Je te propose un échange, ma bille contre ta carte.
-      synonyms: [troc, marché, permutation]
+      synonyms: [troc, marché]
     - definition: Communication entre des personnes.
       example: Nous avons eu un échange très franc.
       synonyms: [discussion, dialogue, conversation, entretien]
     - definition: Au pluriel, achats et ventes entre pays.
       example: Les échanges avec l'Asie progressent.
-      synonyms: [commerce, transaction]
+      synonyms: [transaction]
 - lemma: échanger
   category: v.
   senses:
@@ -467,7 +472,6 @@
   senses:
     - definition: Ne pas être pris ou atteint.
       example: Il a échappé à ses poursuivants.
-      synonyms: [se soustraire, se dérober]
     - definition: Ne pas être remarqué, compris ou retenu.
       example: Ce détail m'avait échappé.
     - definition: Quitter un lieu où l'on était retenu.
@@ -492,7 +496,6 @@
   senses:
     - definition: Dispositif fait de deux montants reliés par des barreaux, qui sert à grimper.
       example: Le couvreur monte sur son échelle.
-      synonyms: [escabeau]
     - definition: Suite de niveaux qui sert à classer ou à mesurer.
       example: L'échelle des salaires a été revue.
       synonyms: [grille, barème, hiérarchie]

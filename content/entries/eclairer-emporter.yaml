@@ -19,6 +19,8 @@
     - definition: Commencer ou se manifester brusquement.
       example: Une révolte a éclaté dans la capitale.
       synonyms: [se déclencher, se déclarer, survenir]
+    - definition: Manifester soudain et bruyamment une émotion.
+      example: Elle a éclaté de rire.
     - definition: Prendre un très vif plaisir.
       labels: [pronominal, familier]
       example: On s'est éclatés à cette fête.
@@ -104,9 +106,9 @@
   category: v.
   senses:
     - definition: Dire d'une voix forte, sous le coup d'une émotion.
-      labels: [pronominal]
       example: « Enfin ! » s'écria-t-elle.
-      synonyms: [s'exclamer, lancer, clamer]
+      labels: [pronominal]
+      synonyms: [s'exclamer, lancer]
       antonyms: [murmurer]
 - lemma: écrire
   category: v.
@@ -123,7 +125,7 @@
       example: Il écrit à sa mère chaque semaine.
     - definition: Employer les lettres qui conviennent pour un mot.
       example: Comment écrit-on ce nom ?
-      synonyms: [orthographier, épeler]
+      synonyms: [orthographier]
   analogies:
     pour écrire: [stylo, crayon, plume, encre, clavier, papier]
     personnes qui écrivent: [auteur, écrivain, rédacteur, scribe, journaliste, poète]
@@ -148,7 +150,6 @@
   senses:
     - definition: Système de signes visibles qui représente une langue.
       example: L'écriture arabe se lit de droite à gauche.
-      synonyms: [graphie]
     - definition: Façon personnelle de former les lettres.
       example: Son écriture est illisible.
     - definition: Action ou manière de composer un texte.
@@ -217,6 +218,8 @@
     - definition: Au pluriel, vêtements et objets d'une personne.
       example: N'oubliez pas vos effets personnels.
       synonyms: [affaire, objet]
+    - definition: Précédé de « en », confirme ou explique ce qui précède.
+      example: En effet, je m'étais trompé.
 - lemma: efficace
   category: adj.
   etymology: Du latin efficax.
@@ -273,6 +276,8 @@
       example: Démontrez l'égalité de ces deux angles.
       synonyms: [équivalence, identité]
       antonyms: [différence]
+    - definition: Situation d'adversaires qui ont le même nombre de points.
+      example: Les deux équipes sont à égalité.
 - lemma: égard
   category: n.m.
   senses:
@@ -282,14 +287,14 @@
       antonyms: [mépris]
     - definition: Point de vue sous lequel on considère une chose.
       example: À cet égard, il a raison.
-      synonyms: [sujet, propos]
+    - definition: Entre « à l' » et « de », introduit la personne visée par une attitude.
+      example: Il est injuste à l'égard de son frère.
 - lemma: église
   category: n.f.
   etymology: Du grec ekklêsia, « assemblée », par le latin.
   senses:
     - definition: Édifice où les chrétiens célèbrent leur culte.
       example: L'église du village date du Moyen Âge.
-      synonyms: [chapelle, sanctuaire]
     - definition: Communauté de chrétiens, avec son clergé (avec une majuscule).
       example: Le pape est le chef de l'Église catholique.
   analogies:
@@ -340,7 +345,7 @@
   senses:
     - definition: S'occuper d'un enfant ou d'un animal pendant sa croissance.
       example: Elle a élevé seule ses trois fils.
-      synonyms: [éduquer, nourrir]
+      synonyms: [éduquer]
     - definition: Porter plus haut ou à un degré supérieur.
       example: Il faut élever la température du four.
       synonyms: [augmenter, monter, hausser, relever]
@@ -379,7 +384,6 @@
   senses:
     - definition: Donner un ou plusieurs baisers.
       example: Elle embrasse ses enfants avant de partir.
-      synonyms: [bécoter (fam.), biser (fam.)]
     - definition: Choisir une carrière, se rallier à une cause.
       labels: [soutenu]
       example: Il a embrassé la cause des insurgés.
@@ -406,7 +410,6 @@
     - definition: Prendre quelqu'un avec soi pour aller ailleurs.
       example: J'emmène les enfants à la piscine.
       synonyms: [conduire, accompagner, mener]
-      antonyms: [laisser]
 - lemma: émotion
   category: n.f.
   senses:
@@ -421,6 +424,9 @@
   category: v.
   etymology: Du bas latin impedicare, « prendre au piège ».
   senses:
+    - definition: Mettre quelqu'un dans l'impossibilité de faire quelque chose.
+      example: Le bruit m'empêche de dormir.
+      antonyms: [permettre]
     - definition: Faire obstacle à une action, à un événement.
       example: Rien n'a pu empêcher la catastrophe.
       synonyms: [éviter, prévenir, arrêter, conjurer]
@@ -487,7 +493,7 @@
     - definition: Entraîner avec force.
       example: La crue a emporté le pont.
       synonyms: [arracher, balayer, entraîner]
-    - definition: Avoir le dessus (avec le pronom « le »).
+    - definition: Avec le pronom « l' », avoir le dessus.
       example: La raison l'a emporté.
       synonyms: [gagner, triompher, prévaloir]
     - definition: Se mettre en colère.

@@ -115,10 +115,10 @@
     - definition: Faire céder sous un choc ou une poussée.
       example: Les pompiers ont enfoncé la porte.
       synonyms: [défoncer, forcer, briser]
-    - definition: À la forme pronominale, aller vers le fond ou pénétrer loin dans un lieu.
+    - definition: Aller vers le fond ou pénétrer loin dans un lieu.
       example: Le sentier s'enfonce dans la forêt.
-      synonyms: [sombrer, s'enliser, s'engager]
-      antonyms: [émerger]
+      labels: [pronominal]
+      synonyms: [s'engager, pénétrer]
     - definition: Aggraver la situation d'une personne déjà en difficulté.
       example: Loin de le défendre, son témoin l'a enfoncé.
       synonyms: [accabler, charger]
@@ -168,7 +168,7 @@
   senses:
     - definition: Faire qu'une chose ne soit plus là où elle était.
       example: Enlève tes chaussures.
-      synonyms: [retirer, ôter, quitter]
+      synonyms: [retirer, ôter]
       antonyms: [mettre]
     - definition: Faire disparaître.
       example: Ce savon enlève les taches.
@@ -286,7 +286,6 @@
       synonyms: [formation, orchestre, groupe]
     - definition: Tenue composée de vêtements assortis.
       example: Elle porte un ensemble de lin.
-      synonyms: [tailleur]
 - lemma: ensuite
   category: adv.
   senses:
@@ -302,10 +301,11 @@
       example: J'entends des pas dans l'escalier.
       synonyms: [percevoir, distinguer, ouïr (vieilli)]
     - definition: Avoir de bons rapports ou se mettre d'accord.
+      example: Ces deux collègues s'entendent très bien.
       labels: [pronominal]
-      example: Ils se sont entendus sur le prix.
-      synonyms: [s'accorder, s'arranger]
-    - definition: Donner ou saisir un certain sens.
+      synonyms: [s'accorder]
+      antonyms: [se disputer]
+    - definition: Vouloir dire.
       example: Qu'entendez-vous par là ?
     - definition: Avoir la ferme intention de faire quelque chose.
       labels: [soutenu]
@@ -319,8 +319,8 @@
   etymology: Du latin integer, « intact ».
   senses:
     - definition: Dont aucune partie ne manque.
-      example: Il a attendu une heure entière.
-      synonyms: [complet, plein]
+      example: Elle a lu l'œuvre entière de Colette.
+      synonyms: [complet, intégral]
       antonyms: [partiel, incomplet]
     - definition: Qui est sans réserve.
       example: Vous avez mon entière confiance.
@@ -366,7 +366,7 @@
       example: Il prépare son entrée à l'université.
       synonyms: [admission, arrivée]
       antonyms: [sortie]
-    - definition: Endroit par où l'on pénètre dans un lieu.
+    - definition: Endroit par où l'on pénètre dans un lieu ; première pièce d'un logement.
       example: Attends-moi dans l'entrée.
       synonyms: [vestibule, hall]
     - definition: Plat servi au début du repas.
@@ -423,7 +423,7 @@
   senses:
     - definition: Conversation suivie sur un sujet précis.
       example: La directrice m'a accordé un entretien.
-      synonyms: [entrevue, rendez-vous, audience, interview]
+      synonyms: [entrevue, rendez-vous, audience]
     - definition: Soins qui gardent une chose en bon état.
       example: L'entretien de la chaudière est annuel.
       synonyms: [maintenance, révision]
@@ -432,7 +432,7 @@
   senses:
     - definition: Couvrir de tous côtés d'une matière souple.
       example: Enveloppez les verres dans du papier.
-      synonyms: [emballer, empaqueter, enrouler]
+      synonyms: [emballer, empaqueter]
       antonyms: [déballer]
     - definition: Entourer complètement.
       example: La brume enveloppe la vallée.
@@ -442,9 +442,8 @@
   etymology: Du latin invidia, « jalousie ».
   senses:
     - definition: Désir ou besoin d'avoir, de faire quelque chose.
-      example: Une envie de voyager l'a saisi.
+      example: J'ai une grande envie de voyager.
       synonyms: [désir, besoin, soif]
-      antonyms: [dégoût]
     - definition: Dépit ressenti devant le bonheur ou les biens d'autrui.
       example: Sa fortune suscite l'envie.
       synonyms: [jalousie, convoitise]

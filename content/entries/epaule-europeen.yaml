@@ -86,7 +86,7 @@
       synonyms: [groupe, collectif]
     - definition: Groupe de joueurs qui en affronte un autre.
       example: Notre équipe a gagné le match.
-      synonyms: [formation, club, sélection]
+      synonyms: [formation, club]
   analogies:
     membres d'une équipe: [capitaine, coéquipier, entraîneur, titulaire, remplaçant]
 - lemma: équiper
@@ -101,8 +101,8 @@
   etymology: Du latin error, « course à l'aventure, méprise ».
   senses:
     - definition: Fait de se tromper, de tenir pour vrai ce qui est faux.
-      example: Sauf erreur de ma part, le train part à midi.
-      synonyms: [méprise, confusion, malentendu]
+      example: Il reconnaît son erreur, il m'avait pris pour un autre.
+      synonyms: [méprise, confusion]
     - definition: Ce qui est inexact dans un calcul, un texte.
       example: Ce rapport contient plusieurs erreurs.
       synonyms: [faute, inexactitude, incorrection, coquille]
@@ -135,13 +135,13 @@
 - lemma: espagnol
   category: adj.
   senses:
-    - definition: Du pays dont Madrid est la capitale.
+    - definition: De l'Espagne ou de ses habitants.
       example: Elle aime la cuisine espagnole.
-      synonyms: [hispanique, ibérique]
+      synonyms: [ibérique]
 - lemma: espagnol
   category: n.m.
   senses:
-    - definition: Langue romane parlée à Madrid et dans une grande partie de l'Amérique latine.
+    - definition: Langue romane parlée en Espagne et dans une grande partie de l'Amérique latine.
       example: Il a appris l'espagnol au Mexique.
       synonyms: [castillan]
 - lemma: espèce
@@ -450,7 +450,7 @@
   senses:
     - definition: Tout ce qui possède la vie.
       example: Tous les êtres vivants ont besoin d'eau.
-      synonyms: [créature, organisme]
+      synonyms: [organisme]
     - definition: Personne humaine.
       example: Il a perdu un être cher.
       synonyms: [personne]
@@ -475,7 +475,6 @@
   senses:
     - definition: Personne qui suit les cours d'une université ou d'une école supérieure.
       example: Les étudiants passent leurs examens en juin.
-      synonyms: [élève]
   analogies:
     vie de l'étudiant: [campus, faculté, amphithéâtre, bourse, partiel, stage]
     diplômes et travaux: [licence, master, doctorat, mémoire, thèse]
@@ -491,14 +490,14 @@
 - lemma: euro
   category: n.m.
   senses:
-    - definition: Monnaie commune à la France, à l'Allemagne et à de nombreux pays voisins, divisée en cent centimes.
+    - definition: Monnaie commune à de nombreux pays de l'Union européenne, divisée en cent centimes.
       example: Ce livre coûte douze euros.
       synonyms: [balle (fam.)]
 - lemma: européen
   category: adj.
   senses:
-    - definition: Du continent qui s'étend de l'Atlantique à l'Oural.
+    - definition: De l'Europe ou de ses habitants.
       example: Elle a visité plusieurs capitales européennes.
-    - definition: Qui concerne l'union d'États dont les institutions siègent notamment à Bruxelles.
+    - definition: Qui concerne l'union économique et politique formée par des États d'Europe.
       example: Une directive européenne encadre ces produits.
       synonyms: [communautaire]

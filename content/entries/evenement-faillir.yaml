@@ -13,7 +13,7 @@
   senses:
     - definition: Sans aucun doute, comme on pouvait s'y attendre.
       example: Il est évidemment arrivé en retard.
-      synonyms: [naturellement, forcément, assurément]
+      synonyms: [naturellement, forcément]
 - lemma: évident
   category: adj.
   etymology: Du latin evidens, de videre, « voir ».
@@ -166,6 +166,8 @@
     - definition: Personne ou conduite digne d'être imitée.
       example: Elle est un exemple pour nous tous.
       synonyms: [modèle, référence]
+    - definition: Précédé de « par », annonce un cas qui illustre le propos.
+      example: Prends un fruit, une pomme par exemple.
 - lemma: exercer
   category: v.
   etymology: Du latin exercere.
@@ -179,6 +181,10 @@
     - definition: Développer par une pratique régulière.
       example: Ce jeu exerce la mémoire.
       synonyms: [entraîner, développer, cultiver]
+    - definition: S'entraîner par la pratique.
+      example: Elle s'exerce au piano chaque matin.
+      labels: [pronominal]
+      synonyms: [s'entraîner]
 - lemma: exercice
   category: n.m.
   senses:
@@ -218,7 +224,7 @@
   senses:
     - definition: Avoir une réalité, se trouver quelque part.
       example: Cette coutume existe encore dans les Alpes.
-      synonyms: [se rencontrer, subsister, vivre]
+      synonyms: [se rencontrer, subsister]
     - definition: Avoir de l'importance.
       example: Pour lui, seul le travail existe.
       synonyms: [compter, importer]
@@ -305,7 +311,7 @@
   senses:
     - definition: Présentation publique d'œuvres ou de produits.
       example: Le musée lui consacre une exposition.
-      synonyms: [rétrospective, expo (fam.)]
+      synonyms: [expo (fam.)]
     - definition: Situation d'un lieu par rapport au soleil.
       example: La terrasse a une bonne exposition.
       synonyms: [orientation]
@@ -378,7 +384,6 @@
     - definition: À un très haut degré.
       example: Ce cas est extrêmement rare.
       synonyms: [très, infiniment, terriblement, excessivement]
-      antonyms: [peu]
 - lemma: fabriquer
   category: v.
   etymology: Du latin fabricare, de faber, « artisan ».
@@ -387,7 +392,7 @@
       example: Cet atelier fabrique des jouets.
       synonyms: [produire, confectionner, construire, façonner]
     - definition: Inventer pour tromper.
-      example: Il s'est fabriqué un alibi.
+      example: Il a fabriqué de fausses preuves.
       synonyms: [inventer, forger]
     - definition: Être occupé à quelque chose.
       labels: [familier]

@@ -4,7 +4,7 @@
   senses:
     - definition: Sensation qui signale le besoin de manger.
       example: Une pomme calmera ta faim.
-      synonyms: [appétit, fringale (fam.), creux (fam.)]
+      synonyms: [appétit, fringale (fam.)]
       antonyms: [satiété]
     - definition: Manque de nourriture dont souffre une population.
       example: Cette organisation lutte contre la faim.
@@ -25,6 +25,8 @@
     - definition: Être la cause de quelque chose.
       example: L'orage a fait des dégâts.
       synonyms: [causer, provoquer, occasionner]
+    - definition: Suivi d'un infinitif, être cause qu'une action a lieu.
+      example: Cette histoire me fait rire.
     - definition: Avoir pour mesure ou pour total.
       example: Ce mur fait deux mètres.
       synonyms: [mesurer, atteindre]
@@ -35,6 +37,8 @@
       labels: [pronominal]
       example: On se fait à tout.
       synonyms: [s'habituer, s'accoutumer, s'adapter]
+    - definition: À la forme impersonnelle, indique le temps ou la température.
+      example: Il fait beau ce matin.
 - lemma: fait
   category: n.m.
   etymology: Du latin factum.
@@ -49,6 +53,8 @@
     - definition: Sujet dont il est question.
       example: Venons-en au fait.
       synonyms: [sujet, essentiel]
+    - definition: Précédé de « en », introduit ce qui est vrai, contre les apparences.
+      example: Je le croyais fâché, en fait il était inquiet.
 - lemma: falloir
   category: v.
   senses:
@@ -73,7 +79,7 @@
 - lemma: familial
   category: adj.
   senses:
-    - definition: Qui concerne les parents, les enfants et leurs proches.
+    - definition: Qui concerne le groupe formé par les parents, les enfants et leurs proches.
       example: Elle a repris l'entreprise familiale.
 - lemma: famille
   category: n.f.
@@ -121,6 +127,8 @@
       synonyms: [tort, manquement, écart, péché]
     - definition: Responsabilité d'un fait fâcheux.
       example: Ce n'est pas ma faute.
+    - definition: Suivi de « de », introduit ce qui a manqué.
+      example: Le projet est abandonné faute d'argent.
   analogies:
     fautes de langue: [barbarisme, solécisme, pléonasme, impropriété, contresens]
 - lemma: faux
@@ -141,7 +149,6 @@
       antonyms: [franc, sincère]
     - definition: Qui n'est pas dans le ton.
       example: Ce piano est faux.
-      synonyms: [discordant]
       antonyms: [juste]
 - lemma: faveur
   category: n.f.
@@ -154,20 +161,21 @@
       example: Ce roman a gagné la faveur du public.
       synonyms: [estime, sympathie, préférence]
       antonyms: [défaveur, disgrâce]
+    - definition: Entre « en » et « de », introduit le bénéficiaire d'une action.
+      example: Le juge a tranché en faveur du locataire.
 - lemma: fédéral
   category: adj.
   etymology: Du latin foedus, foederis, « alliance ».
   senses:
     - definition: Qui concerne une union d'États ou son pouvoir central.
       example: Le gouvernement fédéral siège à Ottawa.
-      synonyms: [central]
     - definition: Qui relève d'un groupement d'associations ou de syndicats.
       example: Le règlement fédéral s'impose à tous les clubs.
 - lemma: féminin
   category: adj.
   etymology: Du latin femininus.
   senses:
-    - definition: Propre aux personnes de l'autre sexe que les hommes, ou composé d'elles.
+    - definition: Propre aux femmes, ou composé de femmes.
       example: L'équipe féminine a remporté le titre.
       antonyms: [masculin]
     - definition: Du genre grammatical des noms qui prennent l'article « la » ou « une ».
@@ -177,7 +185,7 @@
   category: n.f.
   etymology: Du latin femina.
   senses:
-    - definition: Être humain adulte du même sexe qu'une mère, une sœur ou une fille.
+    - definition: Être humain adulte de sexe féminin.
       example: Une femme attend devant la porte.
       synonyms: [dame, nana (fam.)]
       antonyms: [homme]
@@ -194,7 +202,7 @@
   senses:
     - definition: Ouverture vitrée qui laisse entrer l'air et la lumière dans un bâtiment.
       example: Ouvre la fenêtre, on étouffe.
-      synonyms: [croisée (litt.), baie]
+      synonyms: [croisée (litt.)]
     - definition: Zone d'un écran où s'affiche un programme ou un document.
       example: Le lien s'ouvre dans une nouvelle fenêtre.
     - definition: Court intervalle de temps propice à une action.
@@ -222,7 +230,7 @@
   senses:
     - definition: Boucher une ouverture en rabattant ou en rapprochant ses parties mobiles.
       example: Ferme la porte.
-      synonyms: [refermer, verrouiller, clore (litt.)]
+      synonyms: [refermer, clore (litt.)]
       antonyms: [ouvrir]
     - definition: Interdire le passage.
       example: La police a fermé la route.
@@ -352,10 +360,9 @@
 - lemma: fier
   category: v.
   senses:
-    - definition: S'en remettre à quelqu'un ou à quelque chose que l'on croit sûr.
-      labels: [pronominal]
+    - definition: Accorder sa confiance à quelqu'un ou à quelque chose.
       example: Je me fie à ton jugement.
-      synonyms: [s'en remettre]
+      labels: [pronominal]
       antonyms: [se méfier]
 - lemma: figure
   category: n.f.
@@ -450,7 +457,7 @@
   senses:
     - definition: Moment ou point où quelque chose s'arrête.
       example: Ne me raconte pas la fin de l'histoire.
-      synonyms: [dénouement, conclusion, issue, terme]
+      synonyms: [dénouement, conclusion, issue]
       antonyms: [début, commencement]
     - definition: Terme de la vie.
       example: Il sentait sa fin approcher.
@@ -486,14 +493,12 @@
   senses:
     - definition: Au bout du compte, tout bien considéré.
       example: Elle a finalement accepté.
-      synonyms: [enfin]
       antonyms: [initialement]
 - lemma: finance
   category: n.f.
   senses:
     - definition: Ensemble des activités de la banque et de la Bourse.
       example: Il fait carrière dans la finance.
-      synonyms: [banque]
     - definition: Au pluriel, argent dont dispose un État, une entreprise ou une personne.
       example: Mes finances sont au plus bas.
       synonyms: [ressource, fonds, trésorerie]
@@ -539,7 +544,7 @@
       synonyms: [arrêter, déterminer, choisir, établir]
     - definition: Regarder sans détourner les yeux.
       example: Pourquoi me fixes-tu ainsi ?
-      synonyms: [dévisager, observer, scruter]
+      synonyms: [dévisager, scruter]
     - definition: S'installer durablement.
       labels: [pronominal]
       example: Ils se sont fixés à Lille.

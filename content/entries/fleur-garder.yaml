@@ -153,7 +153,7 @@
   senses:
     - definition: Vaste étendue couverte d'arbres.
       example: Nous avons traversé une forêt de chênes.
-      synonyms: [bois, futaie]
+      synonyms: [bois]
     - definition: Grande quantité d'objets longs et serrés.
       labels: [figuré]
       example: Une forêt de mâts emplit le port.
@@ -181,7 +181,7 @@
   senses:
     - definition: Aspect qui résulte des contours d'un objet.
       example: Ce nuage a la forme d'un cheval.
-      synonyms: [silhouette, aspect, apparence, contour]
+      synonyms: [silhouette, aspect, apparence]
     - definition: Chacune des manières dont une chose se présente.
       example: Il existe plusieurs formes d'intelligence.
       synonyms: [sorte, type, variété, genre]
@@ -330,10 +330,13 @@
       example: Le vent est frais ce matin.
       synonyms: [frisquet (fam.)]
       antonyms: [tiède, chaud]
-    - definition: Qui vient d'être produit ou de se produire, et n'est pas altéré.
+    - definition: Qui vient d'être produit ou de se produire.
       example: Ces traces sont toutes fraîches.
       synonyms: [récent, nouveau]
       antonyms: [ancien]
+    - definition: Qui n'a subi aucun traitement de conservation.
+      example: Nous achetons des légumes frais.
+      antonyms: [surgelé, sec]
     - definition: Qui ne montre aucune fatigue.
       example: Je me sens frais après cette sieste.
       synonyms: [dispos]
@@ -362,18 +365,18 @@
 - lemma: franc
   category: n.m.
   senses:
-    - definition: Monnaie de la Suisse et de plusieurs pays d'Afrique, qui eut aussi cours à Paris et à Bruxelles avant l'euro.
+    - definition: Monnaie de la Suisse et de plusieurs pays d'Afrique, qui fut aussi celle de la France et de la Belgique avant l'euro.
       example: À Genève, ce café coûte cinq francs.
 - lemma: français
   category: adj.
   senses:
-    - definition: Du pays dont Paris est la capitale, ou de sa langue.
+    - definition: De la France, de ses habitants ou de sa langue.
       example: Le cinéma français s'exporte bien.
       synonyms: [hexagonal, tricolore]
 - lemma: français
   category: n.m.
   senses:
-    - definition: Langue romane parlée notamment à Paris, à Bruxelles, à Genève, au Québec et dans une partie de l'Afrique.
+    - definition: Langue romane parlée notamment en France, en Belgique, en Suisse, au Canada et dans une partie de l'Afrique.
       example: Elle enseigne le français à Dakar.
   analogies:
     étudier le français: [grammaire, orthographe, conjugaison, vocabulaire, dictée]
@@ -391,7 +394,10 @@
 - lemma: frapper
   category: v.
   senses:
-    - definition: Donner un ou plusieurs coups.
+    - definition: Porter un coup à quelqu'un.
+      example: Il a frappé son adversaire au visage.
+      synonyms: [cogner (fam.), taper (fam.)]
+    - definition: Donner des coups sur une surface, notamment pour s'annoncer.
       example: Quelqu'un frappe à la porte.
       synonyms: [taper, cogner, toquer]
     - definition: Atteindre d'un mal.
@@ -498,7 +504,7 @@
   category: v.
   etymology: Du latin fumare.
   senses:
-    - definition: Aspirer les vapeurs du tabac ou d'une autre substance qui brûle.
+    - definition: Aspirer par la bouche ce que dégage du tabac ou une autre substance qui brûle.
       example: Il a arrêté de fumer.
       synonyms: [cloper (fam.)]
     - definition: Dégager un nuage de gaz ou de vapeur.
@@ -595,4 +601,3 @@
     - definition: Priver quelqu'un d'un droit qu'il n'a pas exercé dans le délai fixé.
       example: Faute d'avoir agi à temps, le plaignant est forclos.
       labels: [droit]
-      synonyms: [exclure]

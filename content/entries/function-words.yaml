@@ -596,6 +596,8 @@
       example: Les clés sont dans le tiroir.
     - definition: Au bout de tel délai.
       example: Je reviens dans une heure.
+    - definition: Indique une situation ou un état.
+      example: Ils vivent dans la peur.
 - lemma: par
   category: prép.
   senses:
@@ -623,6 +625,8 @@
       antonyms: [sous]
     - definition: Au sujet de.
       example: Elle écrit un livre sur les abeilles.
+    - definition: Marque une proportion.
+      example: Un élève sur trois vient à pied.
 - lemma: sous
   category: prép.
   senses:
@@ -689,6 +693,8 @@
     - definition: Marque la postériorité dans le temps, l'espace ou le rang.
       example: Nous sortirons après le dîner.
       antonyms: [avant]
+    - definition: Précédé de « d' », introduit la source d'une information ou d'un avis.
+      example: D'après la météo, il va neiger.
 - lemma: devant
   category: prép.
   senses:
@@ -888,7 +894,7 @@
   forms: [quoiqu']
   senses:
     - definition: Introduit une concession, avec le subjonctif.
-      example: Il sort, quoique le temps soit mauvais.
+      example: Il sort, quoiqu'il pleuve.
       synonyms: [bien que]
 - lemma: sinon
   category: conj.
@@ -922,7 +928,7 @@
   forms: [bien qu']
   senses:
     - definition: Introduit une concession, avec le subjonctif.
-      example: Elle travaille bien que la nuit soit tombée.
+      example: Elle travaille, bien qu'il soit tard.
       synonyms: [quoique]
 - lemma: afin que
   category: loc. conj.
@@ -943,7 +949,7 @@
   category: adv.
   senses:
     - definition: Exprime une réponse affirmative ou un accord.
-      example: Oui, je viendrai.
+      example: Tu viens avec nous ? Oui.
       synonyms: [d'accord, certainement, volontiers, ouais (fam.)]
       antonyms: [non]
 - lemma: non

@@ -26,6 +26,10 @@
     - definition: Mettre un véhicule à l'arrêt hors de la circulation.
       example: Où as-tu garé la voiture ?
       synonyms: [ranger, parquer, stationner (Québec)]
+    - definition: Mettre son véhicule en stationnement.
+      example: Je me suis garé devant la poste.
+      labels: [pronominal]
+      synonyms: [stationner, se ranger]
   analogies:
     où se garer: [parking, garage, box, place, stationnement]
 - lemma: gars
@@ -75,7 +79,7 @@
       example: L'hélium est un gaz très léger.
     - definition: Combustible volatil qui sert au chauffage et à la cuisson.
       example: Pense à couper le gaz.
-    - definition: Air accumulé dans l'intestin.
+    - definition: Au pluriel, air accumulé dans l'intestin.
       example: Les haricots donnent des gaz.
       synonyms: [flatulence, ballonnement]
   analogies:
@@ -106,6 +110,8 @@
       example: Donnez-moi une idée générale du projet.
       synonyms: [global, sommaire]
       antonyms: [précis, détaillé]
+    - definition: Précédé de « en », le plus souvent.
+      example: En général, je déjeune à midi.
 - lemma: général
   category: n.m.
   senses:
@@ -150,7 +156,7 @@
   senses:
     - definition: Aptitude créatrice hors du commun ; personne qui la possède.
       example: Mozart était un génie.
-      synonyms: [prodige, phénomène]
+      synonyms: [prodige]
     - definition: Être surnaturel doté de pouvoirs magiques.
       example: Un génie sortit de la lampe.
       synonyms: [esprit, djinn]
@@ -187,7 +193,7 @@
   senses:
     - definition: Personnes en nombre indéterminé (toujours au pluriel).
       example: Beaucoup de gens attendent sur le quai.
-      synonyms: [personne, monde, individu]
+      synonyms: [personne, monde]
 - lemma: gentil
   category: adj.
   etymology: Du latin gentilis, « de la famille, de la race ».
@@ -366,7 +372,7 @@
   category: adj.
   etymology: Du latin graecus.
   senses:
-    - definition: Du pays d'Athènes et de Sparte, ancien ou moderne.
+    - definition: De la Grèce, ancienne ou moderne, ou de ses habitants.
       example: Nous avons visité les îles grecques.
       synonyms: [hellénique]
 - lemma: grec
@@ -430,7 +436,7 @@
   senses:
     - definition: Lutte armée entre des États ou des groupes.
       example: La guerre a duré quatre ans.
-      synonyms: [conflit, affrontement]
+      synonyms: [conflit]
       antonyms: [paix]
     - definition: Opposition acharnée menée sans armes.
       example: Les deux enseignes se livrent une guerre des prix.

@@ -4,11 +4,13 @@
   senses:
     - definition: Façon d'agir acquise par la répétition.
       example: Il a l'habitude de lire avant de dormir.
-      synonyms: [coutume, manie]
+      synonyms: [coutume]
     - definition: Aisance que donne la pratique.
       example: Elle a une grande habitude des enfants.
       synonyms: [expérience, pratique]
       antonyms: [inexpérience]
+    - definition: Précédé de « d' », ordinairement.
+      example: D'habitude, il arrive à l'heure.
 - lemma: habitué
   category: n.
   senses:
@@ -27,7 +29,7 @@
       synonyms: [horreur, aversion, dégoût]
 - lemma: hasard
   category: n.m.
-  etymology: De l'arabe az-zahr, « le dé », par l'espagnol.
+  etymology: De l'arabe az-zahr, par l'espagnol azar.
   senses:
     - definition: Cause supposée de ce qui arrive sans raison prévisible.
       example: Le hasard a bien fait les choses.
@@ -36,6 +38,8 @@
     - definition: Événement imprévu.
       example: Quel heureux hasard de te voir ici !
       synonyms: [coïncidence]
+    - definition: Précédé de « par », sans l'avoir cherché.
+      example: Je l'ai rencontré par hasard.
   analogies:
     jeux de hasard: [loterie, loto, roulette, dé, tombola]
     dû au hasard: [fortuit, aléatoire, accidentel, imprévu, inopiné]
@@ -78,7 +82,9 @@
 - lemma: hauteur
   category: n.f.
   senses:
-    - definition: Dimension ou position dans le sens vertical.
+    - definition: Dimension d'une chose, de sa base à son sommet.
+      example: Le mur a deux mètres de hauteur.
+    - definition: Position au-dessus du sol.
       example: L'avion prend de la hauteur.
       synonyms: [altitude]
     - definition: Lieu élevé.
@@ -248,10 +254,10 @@
       antonyms: [femme]
     - definition: Membre de notre espèce, doué de langage et de raison, quel que soit son sexe.
       example: L'homme a marché sur la Lune en 1969.
-      synonyms: [humain, humanité]
+      synonyms: [humanité]
     - definition: Exécutant placé sous les ordres d'un chef.
       example: Le capitaine rassemble ses hommes.
-      synonyms: [soldat, troupe]
+      synonyms: [soldat]
   analogies:
     hommes de la famille: [père, fils, frère, oncle, neveu, mari]
     sciences de l'homme: [anthropologie, ethnologie, sociologie, psychologie, histoire]
@@ -295,7 +301,7 @@
   senses:
     - definition: Établissement où l'on soigne et opère les malades et les blessés.
       example: Elle est sortie de l'hôpital hier.
-      synonyms: [clinique, hosto (fam.)]
+      synonyms: [hosto (fam.)]
   analogies:
     personnel de l'hôpital: [médecin, chirurgien, infirmier, aide-soignant, interne, brancardier]
     services de l'hôpital: [maternité, réanimation, radiologie, pédiatrie, cardiologie]
@@ -331,7 +337,7 @@
   senses:
     - definition: Établissement qui loue des chambres aux voyageurs.
       example: Nous avons dormi dans un hôtel près de la gare.
-      synonyms: [auberge, pension, motel]
+      synonyms: [auberge]
     - definition: Grand édifice public ou riche demeure citadine.
       example: Le mariage a lieu à l'hôtel de ville.
   analogies:
@@ -357,7 +363,7 @@
   category: adj.
   etymology: Du latin humanus.
   senses:
-    - definition: Propre à notre espèce.
+    - definition: Propre à l'espèce que forment les hommes et les femmes.
       example: Le corps humain compte plus de deux cents os.
     - definition: Sensible à la souffrance d'autrui.
       example: Le juge s'est montré humain.
@@ -506,8 +512,6 @@
   senses:
     - definition: Terre entourée d'eau de tous côtés.
       example: On gagne l'île en bateau.
-      synonyms: [îlot]
-      antonyms: [continent]
   analogies:
     îles et rivages: [archipel, atoll, presqu'île, lagon, récif]
     vivre sur une île: [insulaire, insularité, bac, phare, naufragé]

@@ -39,7 +39,7 @@
   senses:
     - definition: Bâtiment à plusieurs étages, divisé en logements ou en bureaux.
       example: Notre immeuble n'a pas d'ascenseur.
-      synonyms: [bâtiment, résidence, tour, édifice]
+      synonyms: [bâtiment, résidence, édifice]
   analogies:
     parties d'un immeuble: [hall, palier, appartement, balcon, cave, loge]
     vie de l'immeuble: [locataire, copropriétaire, syndic, concierge, voisin]
@@ -85,7 +85,6 @@
       synonyms: [ampleur, étendue, gravité]
 - lemma: important
   category: adj.
-  etymology: De l'italien importante.
   senses:
     - definition: Qui compte beaucoup par son intérêt ou ses conséquences.
       example: J'ai une décision importante à prendre.
@@ -111,6 +110,8 @@
       example: Importez vos contacts.
       synonyms: [charger, transférer]
       antonyms: [exporter]
+    - definition: Entre « n' » et un mot interrogatif, marque l'indifférence du choix.
+      example: Assieds-toi n'importe où.
 - lemma: imposer
   category: v.
   senses:
@@ -157,6 +158,8 @@
     - definition: Effet produit sur l'esprit ou sur les sens ; opinion qui en naît.
       example: Ce lieu donne une impression de calme.
       synonyms: [sensation, sentiment]
+    - definition: Sentiment qu'une chose est vraie, sans en avoir la preuve.
+      example: J'ai l'impression qu'il va pleuvoir.
     - definition: Reproduction de textes ou de dessins sur du papier, du tissu.
       example: L'impression du livre commence lundi.
       synonyms: [tirage]
@@ -396,6 +399,10 @@
     - definition: Faire porter un nom sur la liste d'un établissement, d'un groupe.
       example: Elle a inscrit son fils au judo.
       antonyms: [radier]
+    - definition: Faire porter son nom sur une liste.
+      example: Je me suis inscrit au concours.
+      labels: [pronominal]
+      antonyms: [se désinscrire]
     - definition: Prendre place dans un ensemble plus large.
       labels: [pronominal]
       example: Cette mesure s'inscrit dans un vaste plan.
@@ -438,6 +445,10 @@
       example: Le technicien installe l'antenne.
       synonyms: [poser, monter, placer]
       antonyms: [démonter, enlever]
+    - definition: Mettre un logiciel sur un appareil.
+      example: Installez la dernière version de l'application.
+      labels: [informatique]
+      antonyms: [désinstaller]
     - definition: Venir vivre dans un lieu.
       labels: [pronominal]
       example: Ils se sont installés à la campagne.

@@ -80,7 +80,7 @@
       example: La baignade est interdite.
       synonyms: [défendu, prohibé, illégal]
       antonyms: [permis, autorisé]
-    - definition: Si étonné qu'il ne sait que dire.
+    - definition: Frappé d'un étonnement qui laisse sans voix.
       example: La nouvelle l'a laissé interdit.
       synonyms: [stupéfait, pantois, ébahi]
 - lemma: interdit
@@ -98,7 +98,7 @@
       antonyms: [ennuyeux, inintéressant]
     - definition: Qui procure un gain ou une économie.
       example: Ce tarif est intéressant.
-      synonyms: [avantageux, attractif, attrayant]
+      synonyms: [avantageux, attractif]
       antonyms: [désavantageux]
 - lemma: intéressé
   category: adj.
@@ -192,7 +192,7 @@
   senses:
     - definition: Réseau mondial qui relie les ordinateurs et leur permet d'échanger des données.
       example: J'ai trouvé cette recette sur internet.
-      synonyms: [web, toile, net]
+      synonyms: [web, toile, net (fam.)]
   analogies:
     naviguer sur internet: [site, navigateur, lien, courriel, forum, téléchargement]
     se connecter: [modem, routeur, fibre, serveur, débit]
@@ -331,13 +331,13 @@
 - lemma: italien
   category: adj.
   senses:
-    - definition: Du pays dont Rome est la capitale.
+    - definition: De l'Italie ou de ses habitants.
       example: Il adore l'opéra italien.
       synonyms: [transalpin]
 - lemma: italien
   category: n.m.
   senses:
-    - definition: Langue romane parlée à Rome, à Milan et dans le sud de la Suisse.
+    - definition: Langue romane parlée en Italie et dans le sud de la Suisse.
       example: Elle a appris l'italien à Florence.
 - lemma: jambe
   category: n.f.
