@@ -13,16 +13,21 @@ const VARIANTS = [
   { name: '844x390', width: 844, height: 390 },
   { name: '820x1180', width: 820, height: 1180 },
   { name: '1180x820', width: 1180, height: 820 },
+  { name: 'large-text', width: 390, height: 844, textScale: 2 },
 ];
 
 test.use({ contentPath: 'apps/mobile/assets/content/content.db' });
 
-for (const { name: variantName, width, height } of VARIANTS) {
+for (const { name: variantName, width, height, textScale } of VARIANTS) {
   test.describe(variantName, () => {
     test.use({ viewport: { width, height }, deviceScaleFactor: width < 500 ? 2 : 1 });
     for (const [sceneName, openScene] of Object.entries(SCENES)) {
       test(sceneName, async ({ app, page }) => {
         await app.launch();
+        if (textScale) {
+          await app.executeUserSql(`UPDATE settings SET text_scale = ${textScale}`);
+          await app.launch();
+        }
         await openScene(app);
         await page.waitForTimeout(SETTLE_MS);
         for (const colorScheme of ['light', 'dark'] as const) {

@@ -1,7 +1,11 @@
 import { App } from '@lutrin/mobile/src/root';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { createPreviewServices } from './createPreviewServices';
+
+// As on a phone, where it is the default, a tab that is not selected is detached.
+enableScreens();
 
 const services = createPreviewServices();
 registerRootComponent(() => createElement(App, { services }));

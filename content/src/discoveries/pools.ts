@@ -5,6 +5,8 @@ import { canVolunteer, isContentWord, isCrossReference, sharesStem } from './wor
 
 const MIN_COMMON_FREQUENCY = 3.8;
 const RARE_FREQUENCY_RANGE = { min: 1.6, max: 2.9 };
+/** A shorter definition is a mere synonym. */
+const MIN_RARE_DEFINITION_LENGTH = 25;
 const LITERARY_LABEL_PATTERN =
   /^(?:littéraire|soutenu|vieilli|désuet|rare|figuré|poétique|rhétorique|didactique|histoire|antiquité|architecture|marine|musique)$/;
 const DULL_DEFINITION_PATTERN =
@@ -31,6 +33,7 @@ function isRareFind(entry: LexiconEntry): boolean {
   return (
     entry.frequency >= RARE_FREQUENCY_RANGE.min &&
     entry.frequency <= RARE_FREQUENCY_RANGE.max &&
+    sense.definition.length >= MIN_RARE_DEFINITION_LENGTH &&
     sense.labels.every((label) => LITERARY_LABEL_PATTERN.test(label)) &&
     sense.examples.some(({ reference }) => reference !== null) &&
     !MODERN_ORIGIN_PATTERN.test(etymology) &&

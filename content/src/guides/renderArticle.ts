@@ -49,6 +49,7 @@ function rewriteInline(
 ): void {
   children.forEach((token, index) => {
     if (token.type === 'text') {
+      if (token.content.includes('**')) throw new Error(`Unclosed emphasis in "${token.content}"`);
       token.content =
         children[index - 1]?.type === 'sup_open'
           ? raiseText(token.content)

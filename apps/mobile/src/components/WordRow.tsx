@@ -75,7 +75,9 @@ const useStyles = createStyles(({ colors }) => ({
     right: -spacing.xl,
     bottom: 0,
     left: -spacing.xl,
-    backgroundColor: colors.accentHighlight,
+    borderLeftWidth: borderWidths.bar,
+    borderLeftColor: colors.accent,
+    backgroundColor: colors.surface,
   },
   target: { flex: 1, paddingVertical: spacing.sm + spacing.xxs },
   titleLine: {

@@ -12,6 +12,10 @@ test('a blockquote without a marker is refused', () => {
   expect(() => renderHtml('> Texte')).toThrow('no box marker');
 });
 
+test('an emphasis that CommonMark does not close is refused', () => {
+  expect(() => renderHtml("Je **l'**appelle")).toThrow('Unclosed emphasis');
+});
+
 test('a model keeps its line breaks', () => {
   expect(renderHtml('> [!MODEL]\n> Madame,\n> Bonjour')).toContain('Madame,<br>Bonjour');
 });

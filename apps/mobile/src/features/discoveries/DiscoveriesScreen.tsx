@@ -17,6 +17,7 @@ export function DiscoveriesScreen({ navigation }: ScreenProps<'Discoveries'>): R
   const { isShort, fontScale } = useLayout();
   const [mode, setMode] = useState<DiscoveryMode>('common');
   const deck = useDeck(mode);
+  const width = isShort ? 'wideColumn' : 'readingColumn';
   const cardHeights = {
     minHeight: (isShort ? CARD_HEIGHT_RANGE.short : CARD_HEIGHT_RANGE.min) * fontScale,
     maxHeight: CARD_HEIGHT_RANGE.max * fontScale,
@@ -25,7 +26,7 @@ export function DiscoveriesScreen({ navigation }: ScreenProps<'Discoveries'>): R
   return (
     <Screen>
       {!isShort && <TabHeader title={t('title')} />}
-      <Column style={[styles.strip, isShort && styles.topStrip]}>
+      <Column width={width} style={[styles.strip, isShort && styles.topStrip]}>
         <ChipStrip
           accessibilityLabel={t('modeLabel')}
           options={DISCOVERY_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
@@ -34,10 +35,7 @@ export function DiscoveriesScreen({ navigation }: ScreenProps<'Discoveries'>): R
         />
       </Column>
       <ScrollView contentContainerStyle={styles.content}>
-        <Column
-          width={isShort ? 'wideColumn' : 'readingColumn'}
-          style={[styles.body, isShort && styles.sideBySide]}
-        >
+        <Column width={width} style={[styles.body, isShort && styles.sideBySide]}>
           <View style={[styles.deck, cardHeights]}>
             <CardStack key={mode} deck={deck} mode={mode} />
           </View>

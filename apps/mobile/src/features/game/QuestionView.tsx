@@ -60,11 +60,11 @@ export function QuestionView({ state, question, dispatch }: QuestionViewProps): 
       >
         <Column width={width} style={[styles.body, isShort && styles.row]}>
           <Entrance key={index} style={isShort && styles.half}>
-            <Card style={styles.prompt}>
+            <Card style={[styles.prompt, isShort && styles.compactPrompt]}>
               <AppText variant="tag" color="accentText" isCentered>
                 {`${category} · ${t('letterCount', { count: answer.length })}`}
               </AppText>
-              <AppText variant="prompt" isCentered testID="game-definition">
+              <AppText variant={isShort ? 'example' : 'prompt'} isCentered testID="game-definition">
                 {definition}
               </AppText>
             </Card>
@@ -88,13 +88,13 @@ export function QuestionView({ state, question, dispatch }: QuestionViewProps): 
             <TextField
               label={t('fieldLabel')}
               isLabelHidden
-              placeholder={t('fieldLabel')}
+              placeholder={t('placeholder')}
               value={guess}
               onChangeText={(text) => dispatch({ type: 'guessChanged', guess: text })}
               onSubmitEditing={advanceGame}
               maxLength={MAX_GUESS_LENGTH}
               autoComplete="off"
-              autoFocus
+              autoFocus={!isShort}
               returnKeyType="go"
             />
           </View>
@@ -136,12 +136,13 @@ export function QuestionView({ state, question, dispatch }: QuestionViewProps): 
 const useStyles = createStyles(() => ({
   score: { paddingRight: spacing.sm },
   content: { flexGrow: 1, justifyContent: 'center' },
-  body: { gap: spacing.xl, paddingVertical: spacing.md },
+  body: { gap: spacing.xl, paddingTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   half: { flex: 1 },
   prompt: { gap: spacing.sm, padding: spacing.xl, borderRadius: radii.card },
+  compactPrompt: { gap: 0, paddingVertical: spacing.sm },
   answer: { gap: spacing.md },
-  footer: { gap: spacing.sm, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingVertical: spacing.sm },
   entry: { minHeight: sizes.header, alignItems: 'flex-start' },
   button: { flexGrow: 1, flexShrink: 1 },
 }));

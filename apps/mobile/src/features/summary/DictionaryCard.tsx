@@ -5,15 +5,20 @@ import { View } from 'react-native';
 import { AppText, Icon, Raised } from '../../components';
 import { borderWidths, createStyles, radii, sizes, spacing } from '../../theme';
 
+const ROOMY_CARD_HEIGHT = 132;
+
 interface DictionaryCardProps {
   dictionary: DictionaryName;
   card: SummaryCard;
+  /** On a tablet: a taller card with a longer excerpt. */
+  isRoomy: boolean;
   onPress(): void;
 }
 
 export function DictionaryCard({
   dictionary,
   card: { count, excerpt },
+  isRoomy,
   onPress,
 }: DictionaryCardProps): ReactElement {
   const styles = useStyles();
@@ -21,6 +26,8 @@ export function DictionaryCard({
   const name = t(`common:dictionaries.${dictionary}`);
   const isEmpty = count === 0;
   const isLeading = dictionary === 'definitions';
+
+  const cardStyle = [styles.card, isLeading && styles.leadingCard, isRoomy && styles.roomyCard];
 
   const title = (
     <View style={styles.title}>
@@ -43,7 +50,7 @@ export function DictionaryCard({
 
   if (isEmpty) {
     return (
-      <View style={styles.card}>
+      <View style={cardStyle}>
         <View
           accessible
           role="button"
@@ -65,14 +72,14 @@ export function DictionaryCard({
       accessibilityLabel={t('card', { name, count })}
       accessibilityHint={excerpt ?? undefined}
       onPress={onPress}
-      style={styles.card}
+      style={cardStyle}
       faceStyle={styles.face}
     >
       {title}
       <AppText
         variant={isLeading ? 'reading' : 'excerpt'}
         color={isLeading ? 'textPrimary' : 'textSecondary'}
-        numberOfLines={isLeading ? 4 : 2}
+        numberOfLines={isLeading || isRoomy ? 4 : 2}
       >
         {excerpt}
       </AppText>
@@ -82,6 +89,9 @@ export function DictionaryCard({
 
 const useStyles = createStyles(({ colors }) => ({
   card: { flex: 1 },
+  // The basis stands for the gap between the two cells that it covers.
+  leadingCard: { flexGrow: 2, flexBasis: spacing.sm },
+  roomyCard: { minHeight: ROOMY_CARD_HEIGHT },
   face: {
     gap: spacing.xs,
     paddingVertical: spacing.md,

@@ -14,7 +14,16 @@ import { SummaryHeading } from './SummaryHeading';
 import { useSummary } from './useSummary';
 
 const MIN_CARD_WIDTH = 150;
-const [LEADING_DICTIONARY, ...OTHER_DICTIONARIES] = DICTIONARY_NAMES;
+const MAX_COLUMN_COUNT = 3;
+
+/** The definitions take two cells, so that the eleven cards fill every row. */
+function createRows(columnCount: number): DictionaryName[][] {
+  const firstRowLength = Math.max(1, columnCount - 1);
+  return [
+    DICTIONARY_NAMES.slice(0, firstRowLength),
+    ...chunk(DICTIONARY_NAMES.slice(firstRowLength), columnCount),
+  ];
+}
 
 type SummaryViewProps = StackParamList['Summary'] & { onSelectHomograph(entryId: number): void };
 
@@ -44,13 +53,15 @@ function LoadedSummary({
   const styles = useStyles();
   const { t } = useTranslation('summary');
   const navigation = useAppNavigation();
-  const { fontScale } = useLayout();
+  const { fontScale, isShort } = useLayout();
   const [width, handleLayout] = useMeasuredWidth();
   const { entry, homographs, cards } = summary;
   useRecordView(entry, query);
-  const fittingCount = getColumnCount(width - 2 * spacing.xl, MIN_CARD_WIDTH * fontScale, 5);
-  // Wide screens get wider cards, not only more of them.
-  const columnCount = fittingCount <= 2 ? fittingCount : fittingCount - 1;
+  const columnCount = getColumnCount(
+    width - 2 * spacing.xl,
+    MIN_CARD_WIDTH * fontScale,
+    MAX_COLUMN_COUNT,
+  );
 
   function renderCard(dictionary: DictionaryName): ReactElement {
     return (
@@ -58,6 +69,7 @@ function LoadedSummary({
         key={dictionary}
         dictionary={dictionary}
         card={cards[dictionary]}
+        isRoomy={columnCount === MAX_COLUMN_COUNT && !isShort}
         onPress={() =>
           navigation.push('Dictionary', { entryId: entry.id, dictionary, matchedForm })
         }
@@ -86,7 +98,7 @@ function LoadedSummary({
         </Column>
       )}
       <Column width="wideColumn" style={styles.grid}>
-        {[[LEADING_DICTIONARY], ...chunk(OTHER_DICTIONARIES, columnCount)].map((row) => (
+        {createRows(columnCount).map((row) => (
           <View key={row[0]} style={styles.row}>
             {row.map(renderCard)}
           </View>
