@@ -9,7 +9,7 @@
   senses:
     - definition: Terrain, souvent clos, où l'on cultive des fleurs, des légumes ou des arbres.
       example: Elle passe ses dimanches à désherber son jardin.
-      synonyms: [potager, jardinet, verger, clos]
+      synonyms: [potager, jardinet]
     - definition: Espace vert aménagé en ville pour la promenade.
       example: Le jardin ferme ses grilles à la tombée de la nuit.
       synonyms: [parc, square]
@@ -23,7 +23,7 @@
   senses:
     - definition: Qui a la couleur du citron mûr ou de l'or.
       example: Les blés sont déjà jaunes.
-      synonyms: [doré, blond, ambré]
+      synonyms: [doré, blond]
   analogies:
     nuances de jaune: [ocre, safran, citron, moutarde, paille, ambre]
     fleurs jaunes: [jonquille, tournesol, mimosa, pissenlit, genêt]
@@ -46,7 +46,7 @@
       synonyms: [lancer, envoyer, projeter, balancer (fam.)]
     - definition: Se débarrasser de ce qui ne sert plus.
       example: J'ai jeté mes vieux cahiers.
-      synonyms: [éliminer, bazarder (fam.), balancer (fam.)]
+      synonyms: [bazarder (fam.), balancer (fam.)]
       antonyms: [garder, conserver]
     - definition: Faire naître brusquement un sentiment ou un état.
       example: Cette annonce a jeté le trouble dans l'équipe.
@@ -96,7 +96,7 @@
       antonyms: [vieux, âgé]
     - definition: Qui garde la fraîcheur et l'entrain des premières années.
       example: À soixante-dix ans, elle a une allure très jeune.
-      synonyms: [juvénile, frais, alerte]
+      synonyms: [juvénile, alerte]
     - definition: Qui existe depuis peu de temps.
       example: C'est une science encore jeune.
       synonyms: [récent, neuf, nouveau]
@@ -130,7 +130,7 @@
       antonyms: [tristesse, chagrin, peine]
     - definition: Ce qui procure un grand contentement.
       example: Il découvre les joies de la campagne.
-      synonyms: [plaisir, agrément, douceur, charme]
+      synonyms: [plaisir, douceur, charme]
   analogies:
     montrer sa joie: [rire, sourire, exulter, jubiler, rayonner, applaudir]
     joie partagée: [fête, liesse, réjouissance, ovation, acclamation]
@@ -151,7 +151,7 @@
     - definition: Venir prendre place dans un groupe.
       labels: [pronominal]
       example: Voulez-vous vous joindre à nous ?
-      synonyms: [s'associer, se mêler, s'unir]
+      synonyms: [se mêler]
 - lemma: joli
   category: adj.
   senses:
@@ -237,7 +237,7 @@
   senses:
     - definition: Personne dont le métier est de recueillir, de vérifier et de présenter l'information.
       example: Une journaliste a interrogé les témoins.
-      synonyms: [reporter, correspondant, chroniqueur, rédacteur]
+      synonyms: [reporter, correspondant, chroniqueur]
   analogies:
     travail du journaliste: [enquête, interview, reportage, article, source, scoop]
     médias: [presse, radio, télévision, magazine, agence]
@@ -271,7 +271,7 @@
   senses:
     - definition: Décision rendue par un tribunal.
       example: Le jugement sera prononcé lundi.
-      synonyms: [verdict, sentence, arrêt, décision]
+      synonyms: [verdict, sentence, arrêt]
     - definition: Opinion favorable ou défavorable que l'on porte.
       example: Ton jugement sur ce film me paraît sévère.
       synonyms: [avis, opinion, appréciation, point de vue]
@@ -343,6 +343,10 @@
       example: Cette veste est un peu juste.
       synonyms: [étroit, serré, étriqué]
       antonyms: [ample]
+    - definition: Fondé, conforme à ce qui est dû.
+      example: Il réclame une juste récompense de ses efforts.
+      synonyms: [légitime]
+      antonyms: [injustifié]
 - lemma: juste
   category: adv.
   senses:
@@ -361,7 +365,6 @@
     - definition: Avec raison.
       example: Comme vous l'avez justement remarqué, il manque une page.
       synonyms: [pertinemment, judicieusement]
-      antonyms: [injustement]
 - lemma: justice
   category: n.f.
   etymology: Du latin justitia.
@@ -412,7 +415,7 @@
   senses:
     - definition: Grande étendue d'eau, le plus souvent douce, entourée de terres.
       example: Nous avons fait le tour du lac à vélo.
-      synonyms: [plan d'eau, étang]
+      synonyms: [plan d'eau]
   analogies:
     eaux dormantes: [étang, mare, lagune, marais, réservoir]
     au bord du lac: [rive, berge, ponton, roseau, barque, embarcadère]
@@ -422,7 +425,6 @@
   senses:
     - definition: Cesser de tenir ou de retenir.
       example: Ne lâche pas la corde !
-      synonyms: [laisser, relâcher]
       antonyms: [tenir, saisir]
     - definition: Se rompre ou cesser brusquement de fonctionner.
       example: Le câble a lâché.
@@ -472,7 +474,7 @@
   senses:
     - definition: Envoyer loin de soi avec force.
       example: Lance-moi le ballon !
-      synonyms: [envoyer, jeter, balancer (fam.)]
+      synonyms: [envoyer, balancer (fam.)]
       antonyms: [attraper]
     - definition: Mettre en route ou faire connaître.
       example: La ville lance un grand chantier.

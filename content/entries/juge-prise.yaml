@@ -32,7 +32,7 @@
   category: n.f.
   etymology: Du latin libra, unité de poids.
   senses:
-    - definition: Unité de masse valant un demi-kilo, ou environ 454 grammes au Canada.
+    - definition: Unité de masse valant un demi-kilo, ou environ 454 grammes au Canada et dans les pays anglo-saxons.
       example: Donnez-moi une livre de beurre.
     - definition: Monnaie du Royaume-Uni et de quelques autres pays.
       example: Le billet pour Londres coûte cinquante livres.
@@ -53,7 +53,7 @@
   senses:
     - definition: Absence ou insuffisance d'une chose nécessaire.
       example: Les cultures souffrent du manque d'eau.
-      synonyms: [pénurie, insuffisance, absence, défaut]
+      synonyms: [pénurie, insuffisance, absence]
       antonyms: [abondance, excès]
     - definition: Souffrance d'une personne privée de ce dont elle dépend.
       example: Les premiers jours sans tabac, le manque est pénible.
@@ -97,7 +97,7 @@
   senses:
     - definition: Parole ou geste qui annonce l'intention de nuire.
       example: Il a signé sous la menace.
-      synonyms: [intimidation, contrainte]
+      synonyms: [contrainte]
     - definition: Ce qui fait craindre un malheur.
       example: La pollution est une menace pour la santé.
       synonyms: [danger, risque, péril]
@@ -138,7 +138,7 @@
   senses:
     - definition: Ensemble des règles de conduite fondées sur l'idée du bien et du mal.
       example: Ce procédé est contraire à la morale.
-      synonyms: [éthique, honnêteté]
+      synonyms: [éthique]
     - definition: Enseignement que l'on tire d'une histoire.
       example: Quelle est la morale de cette fable ?
       synonyms: [leçon, enseignement, conclusion]
@@ -147,7 +147,7 @@
   senses:
     - definition: Annonce d'un événement récent.
       example: La nouvelle s'est vite répandue.
-      synonyms: [information, annonce, bruit]
+      synonyms: [information, bruit]
     - definition: Au pluriel, renseignements récents sur quelqu'un.
       example: Donne-moi de tes nouvelles.
     - definition: Récit de fiction plus court qu'un roman.
@@ -216,7 +216,7 @@
   senses:
     - definition: Ensemble de deux choses ou de deux êtres qui vont ensemble.
       example: J'ai acheté une paire de gants.
-    - definition: Objet formé de deux parties symétriques.
+    - definition: Objet formé de deux parties symétriques, comme des lunettes ou des ciseaux.
       example: Prête-moi ta paire de ciseaux.
 - lemma: part
   category: n.f.
@@ -289,7 +289,7 @@
       synonyms: [bout, extrémité]
     - definition: Bande de terre qui s'avance dans la mer.
       example: Un phare se dresse sur la pointe.
-      synonyms: [cap, promontoire]
+      synonyms: [cap]
     - definition: Très petite quantité.
       example: Il y a une pointe d'ironie dans sa voix.
       synonyms: [soupçon, brin, touche, note]
@@ -366,7 +366,7 @@
       example: Il y a une prise derrière le canapé.
     - definition: Manière de saisir un adversaire, ou endroit où l'on peut s'accrocher.
       example: La grimpeuse cherche une prise.
-      synonyms: [appui, aspérité]
+      synonyms: [appui]
     - definition: Ce que l'on a attrapé.
       example: Le pêcheur montre sa prise.
       synonyms: [capture, butin]

@@ -19,7 +19,7 @@
       synonyms: [idiome, parler, dialecte]
     - definition: Organe charnu et mobile de la bouche, qui sert à goûter, à avaler et à parler.
       example: Je me suis brûlé la langue.
-    - definition: Ce qui a une forme étroite et allongée.
+    - definition: Chose de forme étroite et allongée.
       example: Une langue de sable relie l'île à la côte.
       synonyms: [bande]
   analogies:
@@ -57,7 +57,7 @@
   etymology: Du latin lacrima.
   senses:
     - definition: Goutte de liquide salé qui coule de l'œil sous l'effet d'une émotion ou d'une irritation.
-      example: Elle essuya ses larmes.
+      example: Des larmes coulaient sur ses joues.
       synonyms: [pleur (litt.)]
     - definition: Très petite quantité de boisson.
       example: Je prendrai une larme de cognac.
@@ -195,7 +195,7 @@
   senses:
     - definition: Faire aller de bas en haut.
       example: Il lève son verre à notre santé.
-      synonyms: [élever, soulever, hausser, brandir]
+      synonyms: [brandir]
       antonyms: [baisser]
     - definition: Se mettre debout ou sortir du lit.
       labels: [pronominal]
@@ -284,7 +284,7 @@
       antonyms: [occupé, pris]
     - definition: Qui n'est soumis à aucune restriction.
       example: L'accès au parc est libre.
-      synonyms: [ouvert, autorisé, permis]
+      synonyms: [autorisé, permis]
       antonyms: [interdit]
 - lemma: lien
   category: n.m.
@@ -332,7 +332,7 @@
       synonyms: [endroit, emplacement, site, place, coin (fam.)]
     - definition: Au pluriel, bâtiment ou terrain que l'on occupe.
       example: Le locataire doit quitter les lieux.
-      synonyms: [local, logement]
+      synonyms: [local]
 - lemma: ligne
   category: n.f.
   etymology: Du latin linea, « fil de lin ».
@@ -340,7 +340,9 @@
     - definition: Trait continu, réel ou imaginaire.
       example: Tracez une ligne au crayon.
       synonyms: [trait, barre, raie]
-    - definition: Suite de mots, de choses ou de personnes placés côte à côte.
+    - definition: Suite de mots écrits à la même hauteur sur une page.
+      example: Résumez ce texte en dix lignes.
+    - definition: Suite de choses ou de personnes placées côte à côte.
       example: Une ligne de peupliers borde le canal.
       synonyms: [rangée, file, rang]
     - definition: Trajet assuré régulièrement par un moyen de transport.
@@ -353,6 +355,8 @@
       synonyms: [silhouette, profil, forme]
     - definition: Fil muni d'un hameçon.
       example: Il pêche à la ligne.
+    - definition: Dans « en ligne », connexion à Internet.
+      example: J'ai réservé mon billet en ligne.
   analogies:
     lignes en géométrie: [droite, courbe, segment, diagonale, parallèle, tangente]
     formes de lignes: [zigzag, spirale, pointillé, arabesque, hachure]
@@ -416,7 +420,7 @@
   senses:
     - definition: Meuble sur lequel on s'allonge pour dormir.
       example: Il a du mal à sortir de son lit.
-      synonyms: [couche (litt.), plumard (fam.), pieu (fam.)]
+      synonyms: [plumard (fam.), pieu (fam.)]
     - definition: Creux du sol dans lequel coule un cours d'eau.
       example: La rivière a quitté son lit.
     - definition: Épaisseur d'une matière étalée à plat.
@@ -464,7 +468,7 @@
   senses:
     - definition: Lieu couvert et fermé où l'on habite.
       example: Ils cherchent un logement près de la gare.
-      synonyms: [habitation, appartement, domicile, toit, logis (litt.)]
+      synonyms: [habitation, appartement, toit, logis (litt.)]
     - definition: Action de procurer un toit à quelqu'un.
       example: L'école assure le logement des stagiaires.
       synonyms: [hébergement]
@@ -497,7 +501,7 @@
   senses:
     - definition: Règle ou ensemble de règles que l'autorité souveraine impose à tous.
       example: La loi interdit de fumer dans les trains.
-      synonyms: [législation, réglementation, droit]
+      synonyms: [législation, réglementation]
     - definition: Obligation dictée par la morale ou l'usage.
       example: Il respecte les lois de l'hospitalité.
       synonyms: [règle, précepte, code]
@@ -537,7 +541,7 @@
   category: adv.
   senses:
     - definition: Pendant une grande durée.
-      example: Nous avons longtemps discuté.
+      example: Nous avons discuté longtemps.
       synonyms: [longuement]
       antonyms: [brièvement]
 - lemma: longueur

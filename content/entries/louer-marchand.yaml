@@ -4,7 +4,7 @@
   senses:
     - definition: Obtenir pour un temps, en payant, l'usage d'un bien.
       example: Nous avons loué un bateau pour la semaine.
-      synonyms: [affréter, réserver]
+      synonyms: [affréter]
     - definition: Céder pour un temps l'usage d'un bien contre paiement.
       example: Elle loue une chambre à des étudiants.
     - definition: Dire tout le bien que l'on pense de quelqu'un ou de quelque chose.
@@ -48,7 +48,7 @@
     - definition: Au pluriel, savoir qui aide à comprendre.
       labels: [figuré]
       example: J'ai besoin de vos lumières.
-      synonyms: [connaissance, savoir, science]
+      synonyms: [connaissance]
   analogies:
     sources de lumière: [soleil, lampe, bougie, phare, projecteur, lanterne, torche]
     émettre de la lumière: [briller, luire, scintiller, étinceler, éblouir, éclairer]
@@ -76,7 +76,7 @@
   senses:
     - definition: Au pluriel, paire de verres montés que l'on pose sur le nez pour corriger ou protéger la vue.
       example: Je ne peux pas lire sans mes lunettes.
-      synonyms: [verre, binocle (fam.)]
+      synonyms: [verre]
     - definition: Instrument d'optique en forme de tube, qui grossit les objets lointains.
       example: Il observe Saturne avec une lunette.
       synonyms: [longue-vue, télescope]
@@ -90,7 +90,7 @@
     - definition: Faire des efforts soutenus pour vaincre un obstacle ou défendre une cause.
       example: Elle lutte pour l'égalité des salaires.
       synonyms: [se battre, combattre, militer, batailler]
-      antonyms: [capituler]
+      antonyms: [capituler, céder]
     - definition: Affronter un adversaire corps à corps.
       example: Les deux garçons luttaient dans le sable.
       synonyms: [se battre, s'empoigner, se bagarrer (fam.)]
@@ -202,7 +202,7 @@
     - definition: Faire durer dans le même état.
       example: Il faut maintenir la paix.
       synonyms: [préserver, conserver, sauvegarder, entretenir]
-      antonyms: [supprimer]
+      antonyms: [rompre]
     - definition: Empêcher de bouger ou de tomber.
       example: Deux poutres maintiennent le mur.
       synonyms: [soutenir, retenir, fixer, caler]
@@ -270,7 +270,7 @@
   senses:
     - definition: La plus grande partie d'un ensemble.
       example: La majorité des élèves vient à pied.
-      synonyms: [plupart, essentiel, gros]
+      synonyms: [plupart]
       antonyms: [minorité]
     - definition: Nombre de voix qui l'emporte dans un vote, ou camp qui le réunit.
       example: La majorité a voté le budget.
@@ -295,7 +295,7 @@
   senses:
     - definition: Souffrance du corps.
       example: Ce mal l'empêche de dormir.
-      synonyms: [douleur, souffrance, affection]
+      synonyms: [douleur, souffrance]
     - definition: Ce qui nuit à quelqu'un.
       example: Cette rumeur lui a fait du mal.
       synonyms: [tort]
@@ -383,13 +383,13 @@
       example: Il retrousse ses manches.
     - definition: Chacune des parties successives d'un jeu ou d'une compétition.
       example: Elle a remporté la première manche.
-      synonyms: [set, partie, round]
+      synonyms: [set, partie]
 - lemma: manche
   category: n.m.
   senses:
     - definition: Partie allongée par laquelle on tient un outil ou un instrument.
       example: Le manche de la casserole est brûlant.
-      synonyms: [poignée, queue]
+      synonyms: [poignée]
 - lemma: mandat
   category: n.m.
   etymology: Du latin mandatum, « charge confiée ».
@@ -410,7 +410,7 @@
       synonyms: [croquer, déguster, dévorer, avaler, bouffer (fam.)]
     - definition: Prendre un repas.
       example: Nous mangeons souvent au restaurant.
-      synonyms: [déjeuner, dîner, se restaurer]
+      synonyms: [déjeuner, dîner, se restaurer (sout.)]
       antonyms: [jeûner]
     - definition: Faire disparaître peu à peu.
       labels: [figuré]

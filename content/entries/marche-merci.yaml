@@ -7,7 +7,7 @@
       synonyms: [halle, foire, souk]
     - definition: Ensemble des offres et des demandes portant sur un bien ou un service.
       example: Le marché de l'immobilier ralentit.
-      synonyms: [secteur, commerce]
+      synonyms: [secteur]
     - definition: Accord portant sur un achat ou un échange.
       example: Nous avons conclu un marché.
       synonyms: [accord, contrat, affaire, transaction, pacte]
@@ -27,9 +27,13 @@
       example: Ton plan a marché.
       synonyms: [réussir, fonctionner, aboutir]
       antonyms: [échouer]
-    - definition: Croire naïvement ce que l'on raconte, ou donner son accord.
+    - definition: Croire naïvement ce que l'on raconte.
       labels: [familier]
       example: Je lui ai raconté une histoire et il a marché.
+    - definition: Donner son accord.
+      labels: [familier]
+      example: À ce prix-là, je marche.
+      synonyms: [accepter]
   analogies:
     façons de marcher: [flâner, trottiner, boiter, tituber, piétiner, arpenter]
     ceux qui marchent: [piéton, passant, promeneur, randonneur, pèlerin]
@@ -111,7 +115,7 @@
   senses:
     - definition: Distinguer par un signe visible.
       example: Marquez d'une croix les arbres à abattre.
-      synonyms: [signaler, repérer, désigner]
+      synonyms: [signaler, désigner]
     - definition: Mettre par écrit.
       example: J'ai marqué son adresse sur un papier.
       synonyms: [noter, inscrire, écrire]
@@ -153,7 +157,6 @@
       example: La masse d'un objet est la même sur la Terre et sur la Lune.
     - definition: Gros marteau à long manche.
       example: Il abat la cloison à coups de masse.
-      synonyms: [maillet]
 - lemma: massif
   category: adj.
   senses:
@@ -224,7 +227,7 @@
   etymology: Du latin matutinum.
   senses:
     - definition: Première partie de la journée, du lever du soleil à midi.
-      example: J'ai travaillé tout le matin.
+      example: Le matin est le meilleur moment pour travailler.
       synonyms: [matinée, avant-midi (Québec)]
       antonyms: [soir]
   analogies:
@@ -343,7 +346,7 @@
     - definition: Intervenir dans quelque chose, souvent sans y être invité.
       labels: [pronominal]
       example: Il se mêle de tout.
-      synonyms: [s'occuper, s'immiscer, s'ingérer]
+      synonyms: [s'occuper]
 - lemma: membre
   category: n.m.
   etymology: Du latin membrum.
@@ -425,7 +428,7 @@
   category: n.m.
   senses:
     - definition: Affirmation que l'on sait fausse, faite pour tromper.
-      example: Tout ce récit n'est qu'un mensonge.
+      example: Ce récit n'est qu'un tissu de mensonges.
       synonyms: [invention, contrevérité, fable, bobard (fam.)]
       antonyms: [vérité]
 - lemma: mentionner

@@ -11,7 +11,7 @@
     - definition: Matière fécale.
       labels: [vulgaire]
       example: Il a marché dans une merde de chien.
-      synonyms: [crotte, excrément, déjection]
+      synonyms: [crotte, excrément]
     - definition: Chose sans aucune valeur.
       labels: [vulgaire]
       example: Ce téléphone, c'est de la merde.
@@ -146,7 +146,7 @@
       antonyms: [enlever, retirer]
     - definition: Employer un certain temps ou une certaine somme.
       example: J'ai mis deux heures à le réparer.
-      synonyms: [passer, consacrer]
+      synonyms: [passer]
     - definition: Faire fonctionner un appareil.
       example: Peux-tu mettre le chauffage ?
       synonyms: [allumer, brancher]
@@ -191,7 +191,7 @@
 - lemma: mignon
   category: adj.
   senses:
-    - definition: Qui plaît par sa grâce et sa petitesse.
+    - definition: Qui plaît par sa grâce, son air charmant ou sa petitesse.
       example: Ce chaton est vraiment mignon.
       synonyms: [adorable, charmant, joli, craquant (fam.)]
       antonyms: [laid]
@@ -255,7 +255,6 @@
       synonyms: [air, visage, figure, tête (fam.)]
     - definition: Exploitation d'où l'on extrait du charbon, des métaux ou du sel.
       example: Cette mine de cuivre est épuisée.
-      synonyms: [gisement]
     - definition: Réserve très riche.
       labels: [figuré]
       example: Ce livre est une mine de renseignements.
@@ -298,7 +297,7 @@
   senses:
     - definition: Administration que dirige un membre du gouvernement.
       example: Elle a obtenu le ministère de la Santé.
-      synonyms: [portefeuille, département]
+      synonyms: [portefeuille]
     - definition: Charge d'un prêtre ou d'un pasteur.
       example: Il exerce son ministère à la campagne.
       synonyms: [sacerdoce, apostolat]
@@ -350,7 +349,7 @@
   senses:
     - definition: Qui peut bouger ou être déplacé.
       example: Une cloison mobile sépare les deux salles.
-      synonyms: [amovible, coulissant]
+      synonyms: [amovible]
       antonyms: [fixe, immobile]
 - lemma: mobile
   category: n.m.

@@ -8,6 +8,8 @@
     - definition: Ensemble de tout ce qui existe.
       example: Chaque peuple a son récit de la création du monde.
       synonyms: [univers, cosmos]
+    - definition: Dans « tout le monde », l'ensemble des gens.
+      example: Tout le monde est d'accord.
     - definition: Des gens, en nombre plus ou moins grand.
       example: Quel monde dans les magasins !
       synonyms: [foule, affluence]
@@ -149,7 +151,7 @@
   senses:
     - definition: État d'esprit plus ou moins confiant.
       example: Le moral de l'équipe est excellent.
-      synonyms: [humeur, mental]
+      synonyms: [mental]
 - lemma: morceau
   category: n.m.
   etymology: De l'ancien français mors, « morsure ».
@@ -192,7 +194,7 @@
     - definition: Hors d'usage.
       labels: [familier]
       example: La batterie est morte.
-      synonyms: [usé, fichu (fam.)]
+      synonyms: [fichu (fam.)]
 - lemma: mort
   category: n.
   senses:
@@ -252,7 +254,7 @@
       synonyms: [décéder, s'éteindre, disparaître, succomber, trépasser (litt.)]
       antonyms: [naître]
     - definition: Cesser peu à peu d'exister.
-      example: Le feu meurt dans la cheminée.
+      example: Le feu meurt lentement dans la cheminée.
       synonyms: [s'éteindre, expirer]
     - definition: Éprouver une sensation au plus haut point.
       labels: [figuré]
@@ -287,8 +289,8 @@
       example: J'ai trouvé un moyen de le convaincre.
       synonyms: [façon, manière, procédé, méthode, truc (fam.)]
     - definition: Au pluriel, argent dont on dispose.
-      example: Sa famille a peu de moyens.
-      synonyms: [ressource, revenu, argent]
+      example: Sa famille n'a pas de gros moyens.
+      synonyms: [ressource, revenu]
     - definition: Au pluriel, aptitudes d'une personne.
       example: Le trac lui fait perdre ses moyens.
       synonyms: [capacité, faculté]
@@ -317,8 +319,8 @@
   etymology: Du latin murus.
   senses:
     - definition: Ouvrage vertical de maçonnerie qui ferme un espace ou soutient un bâtiment.
-      example: Il a accroché un tableau au mur.
-      synonyms: [paroi, cloison, muraille]
+      example: Ce mur est trop mince pour arrêter le bruit.
+      synonyms: [paroi, cloison]
     - definition: Obstacle qui empêche d'avancer ou de se comprendre.
       labels: [figuré]
       example: Nous nous heurtons à un mur d'indifférence.
@@ -354,7 +356,7 @@
   category: adj.
   etymology: De l'arabe muslim, « qui se soumet à Dieu », par le persan.
   senses:
-    - definition: Qui professe la religion fondée sur le Coran, ou qui s'y rapporte.
+    - definition: Qui professe l'islam, ou qui se rapporte à cette religion.
       example: Le ramadan est un mois du calendrier musulman.
       synonyms: [islamique]
 - lemma: nager

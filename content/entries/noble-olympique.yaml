@@ -56,7 +56,7 @@
   senses:
     - definition: Mot qui sert à désigner une personne et à la distinguer des autres.
       example: Pouvez-vous épeler votre nom ?
-      synonyms: [patronyme]
+      synonyms: [patronyme, nom de famille]
     - definition: Mot par lequel on désigne une chose.
       example: Quel est le nom de cette fleur ?
       synonyms: [appellation, dénomination, désignation]
@@ -77,7 +77,7 @@
       example: Choisissez un nombre entre un et cent.
     - definition: Quantité de personnes ou de choses.
       example: Le nombre de visiteurs a doublé.
-      synonyms: [quantité, total, effectif]
+      synonyms: [quantité]
     - definition: Catégorie qui oppose le singulier et le pluriel.
       labels: [grammaire]
       example: Le verbe s'accorde en nombre avec son sujet.
@@ -203,7 +203,7 @@
       antonyms: [ancien, vieux]
     - definition: Qui vient après un autre de même sorte.
       example: Faisons un nouvel essai.
-      synonyms: [autre, second]
+      synonyms: [autre]
     - definition: Qui ne ressemble à rien de connu.
       example: Elle apporte des idées nouvelles.
       synonyms: [original, inédit, novateur, neuf]
@@ -329,6 +329,10 @@
 - lemma: obligé
   category: adj.
   senses:
+    - definition: Qui n'a pas d'autre choix que de faire quelque chose.
+      example: Je suis obligé de partir plus tôt.
+      synonyms: [contraint, forcé, tenu]
+      antonyms: [libre]
     - definition: Que l'on ne peut éviter.
       example: Ce musée est une étape obligée du voyage.
       synonyms: [obligatoire, inévitable, incontournable]
@@ -354,7 +358,7 @@
   etymology: Du latin observare.
   senses:
     - definition: Regarder avec une attention soutenue.
-      example: Elle observe les oiseaux à la jumelle.
+      example: Elle observe les oiseaux avec des jumelles.
       synonyms: [examiner, regarder, étudier, scruter, surveiller]
     - definition: Se rendre compte d'un fait.
       example: On observe une baisse des prix.
@@ -395,7 +399,7 @@
       labels: [pronominal]
       example: Je m'occupe des billets.
       synonyms: [se charger]
-      antonyms: [négliger]
+      antonyms: [se désintéresser]
     - definition: Remplir un espace ou une durée.
       example: Le piano occupe la moitié du salon.
       synonyms: [prendre, remplir, couvrir]

@@ -40,7 +40,7 @@
     - definition: Faire obstacle à quelque chose.
       labels: [pronominal]
       example: Les riverains s'opposent au projet.
-      synonyms: [résister, combattre, contester]
+      synonyms: [résister]
       antonyms: [approuver, consentir]
     - definition: Mettre face à face dans une lutte.
       example: Une vieille querelle oppose les deux familles.
@@ -51,7 +51,7 @@
       synonyms: [objecter, répliquer, rétorquer]
     - definition: Rapprocher pour faire ressortir les différences.
       example: L'auteur oppose la ville à la campagne.
-      synonyms: [confronter, comparer]
+      synonyms: [comparer]
 - lemma: opposition
   category: n.f.
   senses:
@@ -126,10 +126,10 @@
   senses:
     - definition: Manière dont des éléments se suivent.
       example: Les noms sont rangés par ordre alphabétique.
-      synonyms: [classement, succession]
+      synonyms: [classement]
     - definition: État de ce qui est bien rangé.
       example: Elle aime l'ordre et la propreté.
-      synonyms: [rangement, organisation]
+      synonyms: [organisation]
       antonyms: [désordre]
     - definition: Acte par lequel une autorité exige quelque chose.
       example: Les soldats ont reçu l'ordre d'avancer.
@@ -166,7 +166,6 @@
     - definition: Manière dont les parties d'un ensemble sont disposées.
       example: L'organisation du service va changer.
       synonyms: [structure, agencement, fonctionnement]
-      antonyms: [désordre]
     - definition: Groupement formé dans un but précis.
       example: Il travaille pour une organisation humanitaire.
       synonyms: [association, organisme, mouvement]
@@ -308,7 +307,7 @@
   senses:
     - definition: Personne salariée qui fait un travail manuel à l'usine, à l'atelier ou sur un chantier.
       example: L'usine emploie trois cents ouvriers.
-      synonyms: [travailleur, manœuvre]
+      synonyms: [travailleur]
   analogies:
     lieux de travail: [usine, atelier, chantier, fabrique, mine]
     ouvriers qualifiés: [soudeur, tourneur, ajusteur, maçon, électricien]
@@ -453,7 +452,7 @@
       antonyms: [enfer]
     - definition: Lieu où l'on est parfaitement heureux.
       example: Cette île est un paradis.
-      synonyms: [éden (litt.), eldorado]
+      synonyms: [éden (litt.)]
       antonyms: [enfer]
 - lemma: paraître
   category: v.

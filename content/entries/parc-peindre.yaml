@@ -41,11 +41,11 @@
   senses:
     - definition: Cesser d'en vouloir à quelqu'un pour une faute.
       example: Elle a pardonné ce mensonge.
-      synonyms: [excuser, oublier, absoudre]
+      synonyms: [excuser, oublier]
       antonyms: [punir]
     - definition: Considérer avec indulgence.
       example: Pardonnez ma franchise.
-      synonyms: [excuser, tolérer]
+      synonyms: [excuser]
 - lemma: pareil
   category: adj.
   senses:
@@ -118,7 +118,7 @@
   category: n.m.
   senses:
     - definition: Assemblée ou ensemble des assemblées qui votent les lois.
-      example: Le parlement a adopté la réforme.
+      example: Le Parlement a adopté la réforme.
       synonyms: [assemblée, chambre]
   analogies:
     au parlement: [député, sénateur, hémicycle, session, amendement, scrutin]
@@ -196,7 +196,7 @@
   senses:
     - definition: Organisation qui réunit des personnes de mêmes opinions politiques.
       example: Son parti a remporté les élections.
-      synonyms: [formation, mouvement, camp]
+      synonyms: [formation, mouvement]
     - definition: Solution que l'on choisit.
       labels: [soutenu]
       example: J'ai pris le parti de me taire.
@@ -235,7 +235,7 @@
       synonyms: [propre, spécifique]
       antonyms: [commun, général]
     - definition: Qui sort de l'ordinaire.
-      example: Ce fromage a un goût particulier.
+      example: Ce fromage a un goût très particulier.
       synonyms: [spécial, singulier, original, étrange]
       antonyms: [banal]
     - definition: Réservé à une seule personne.
@@ -259,7 +259,7 @@
       synonyms: [portion, morceau, fraction, section]
       antonyms: [totalité, ensemble]
     - definition: Suite de coups joués jusqu'à ce qu'il y ait un gagnant.
-      example: Faisons une partie de tennis.
+      example: La partie a duré trois heures.
       synonyms: [match]
     - definition: Personne engagée dans un procès ou un contrat.
       labels: [droit]
@@ -330,8 +330,8 @@
       synonyms: [circuler, transiter]
       antonyms: [s'arrêter]
     - definition: Employer un certain temps.
-      example: Elle passe ses soirées à lire.
-      synonyms: [occuper, employer, consacrer]
+      example: Elle a passé deux heures à lire.
+      synonyms: [employer, consacrer]
     - definition: Avoir lieu.
       labels: [pronominal]
       example: L'histoire se passe à Venise.
@@ -343,10 +343,15 @@
       example: La douleur va passer.
       synonyms: [cesser, disparaître, se dissiper]
       antonyms: [durer]
+    - definition: Subir un examen, une épreuve.
+      example: Elle passe son permis demain.
+    - definition: Aller brièvement quelque part.
+      example: Je passerai chez toi ce soir.
+      synonyms: [venir]
     - definition: Vivre sans quelque chose.
       labels: [pronominal]
       example: Il ne peut pas se passer de café.
-      synonyms: [se priver, s'abstenir]
+      synonyms: [se priver]
 - lemma: passion
   category: n.f.
   etymology: Du latin passio, « souffrance ».
@@ -461,7 +466,7 @@
       synonyms: [nation]
     - definition: Région considérée dans ce qu'elle a de propre.
       example: Goûtez les vins du pays.
-      synonyms: [région, terroir, contrée, coin (fam.)]
+      synonyms: [région, terroir, coin (fam.)]
     - definition: Lieu où l'on est né.
       example: Il rêve de revoir son pays.
       synonyms: [patrie]

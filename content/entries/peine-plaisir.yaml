@@ -12,6 +12,8 @@
     - definition: Punition prononcée par un tribunal.
       example: Il risque une lourde peine.
       synonyms: [sanction, condamnation, châtiment]
+    - definition: Dans « à peine », presque pas, ou depuis un instant.
+      example: On l'entend à peine.
 - lemma: peinture
   category: n.f.
   senses:
@@ -42,11 +44,10 @@
       synonyms: [s'incliner]
     - definition: Avoir une préférence.
       example: Je penche pour la seconde solution.
-      synonyms: [incliner, opter]
+      synonyms: [incliner]
     - definition: Porter son attention sur une question.
       labels: [pronominal]
       example: Les experts se penchent sur le dossier.
-      synonyms: [examiner, étudier]
 - lemma: pénétrer
   category: v.
   etymology: Du latin penetrare.
@@ -91,7 +92,7 @@
       antonyms: [garder, conserver]
     - definition: Avoir le dessous dans une lutte.
       example: Notre équipe a perdu en finale.
-      synonyms: [s'incliner, échouer]
+      synonyms: [s'incliner]
       antonyms: [gagner]
     - definition: Employer sans profit.
       example: Tu perds ton temps.
@@ -164,7 +165,7 @@
       example: Le personnage principal est un détective.
       synonyms: [héros, protagoniste, rôle]
     - definition: Homme ou femme qui tient un rang important.
-      example: C'est un grand personnage de notre histoire.
+      example: C'est un personnage majeur de notre histoire.
       synonyms: [figure, personnalité]
     - definition: Individu considéré dans son comportement.
       example: Quel curieux personnage !
@@ -278,6 +279,8 @@
       example: Nous sortons peu.
       synonyms: [rarement]
       antonyms: [souvent]
+    - definition: Précédé de « un », en petite quantité, mais d'une façon réelle.
+      example: Je suis un peu fatigué.
 - lemma: peuple
   category: n.m.
   etymology: Du latin populus.
@@ -401,7 +404,7 @@
       synonyms: [salle, chambre]
     - definition: Petit disque de métal servant de monnaie.
       example: As-tu une pièce de deux euros ?
-    - definition: Élément d'un mécanisme ou d'un ensemble.
+    - definition: Élément d'un mécanisme, d'un jeu ou d'un ensemble.
       example: Le garagiste a commandé la pièce.
       synonyms: [élément, composant]
     - definition: Œuvre écrite pour le théâtre.
@@ -541,7 +544,7 @@
   senses:
     - definition: Exprimer son mécontentement.
       labels: [pronominal]
-      example: Les voisins se sont plaints à cause du bruit.
+      example: Les clients ne cessent de se plaindre.
       synonyms: [protester, récriminer, râler (fam.), rouspéter (fam.)]
       antonyms: [se réjouir]
     - definition: Exprimer sa douleur.
@@ -583,7 +586,7 @@
   senses:
     - definition: Sensation ou émotion agréable.
       example: J'ai lu ce livre avec plaisir.
-      synonyms: [joie, bonheur, satisfaction, délice, délectation]
+      synonyms: [joie, bonheur, satisfaction, délectation]
       antonyms: [déplaisir, douleur]
     - definition: Ce qui procure de l'agrément.
       example: La lecture est son seul plaisir.

@@ -54,6 +54,10 @@
       labels: [pronominal, familier]
       example: Je me suis planté dans mes calculs.
       synonyms: [se tromper, se gourer (fam.)]
+    - definition: Cesser brusquement de fonctionner.
+      labels: [familier, informatique]
+      example: Mon ordinateur a encore planté.
+      synonyms: [boguer]
 - lemma: plat
   category: adj.
   senses:
@@ -88,7 +92,7 @@
       example: Les moutons paissent sur le plateau.
       synonyms: [causse]
     - definition: Lieu où l'on joue un spectacle, tourne un film ou enregistre une émission.
-      example: Les acteurs entrent sur le plateau.
+      example: Les acteurs arrivent sur le plateau.
       synonyms: [scène]
 - lemma: plein
   category: adj.
@@ -106,7 +110,7 @@
       example: Vous avez ma pleine confiance.
       synonyms: [entier, total, complet]
       antonyms: [partiel]
-    - definition: Sans cavité, ou de forme arrondie.
+    - definition: De forme arrondie, en parlant d'une partie du corps.
       example: Ce bébé a les joues pleines.
       synonyms: [rond, rebondi]
       antonyms: [creux]
@@ -159,6 +163,9 @@
     - definition: Avec « ne », indique qu'une action ou un état a cessé.
       example: Il ne fume plus.
       antonyms: [encore, toujours]
+    - definition: Marque une addition.
+      example: Deux plus trois font cinq.
+      antonyms: [moins]
 - lemma: plutôt
   category: adv.
   senses:
@@ -207,7 +214,7 @@
       example: De ce point, on voit toute la vallée.
       synonyms: [endroit, lieu, emplacement]
     - definition: Petite marque ronde, en particulier celle qui termine une phrase.
-      example: Tu as oublié le point final.
+      example: N'oublie pas le point à la fin de la phrase.
     - definition: Élément d'un exposé ou d'une discussion.
       example: Passons au point suivant.
       synonyms: [question, sujet, article]
@@ -319,7 +326,7 @@
       synonyms: [passerelle, viaduc]
     - definition: Plancher qui ferme la coque d'un bateau.
       example: Les passagers montent sur le pont.
-    - definition: Congé pris entre deux jours chômés.
+    - definition: Jour de congé accordé ou pris entre un jour férié et un week-end.
       example: Nous faisons le pont de l'Ascension.
   analogies:
     parties d'un pont: [arche, pile, tablier, parapet, travée, hauban]
@@ -403,10 +410,9 @@
       synonyms: [avoir, arborer]
     - definition: Prendre avec soi pour déposer ailleurs.
       example: Porte ce colis à la poste.
-      synonyms: [amener, déposer]
+      synonyms: [apporter, déposer]
     - definition: Avoir pour objet.
       example: Le débat porte sur l'école.
-      synonyms: [concerner, traiter]
     - definition: Pousser quelqu'un à quelque chose.
       example: Tout me porte à croire qu'il ment.
       synonyms: [inciter, amener, conduire]
@@ -435,8 +441,8 @@
       example: Ils ont posé du parquet.
       synonyms: [installer, fixer]
     - definition: Énoncer une question, une condition ou un principe.
-      example: Elle a posé ses conditions.
-      synonyms: [formuler, énoncer, fixer]
+      example: Puis-je poser une question ?
+      synonyms: [formuler]
     - definition: Rester immobile pour servir de modèle.
       example: La famille pose devant le photographe.
     - definition: Toucher le sol à la fin d'un vol.

@@ -28,7 +28,6 @@
       example: Vous pouvez entrer.
     - definition: Avoir des chances de se produire.
       example: Il peut neiger cette nuit.
-      synonyms: [risquer]
 - lemma: pouvoir
   category: n.m.
   senses:
@@ -131,7 +130,7 @@
   category: v.
   etymology: Du latin praeferre, « porter en avant ».
   senses:
-    - definition: Aimer mieux.
+    - definition: Aimer mieux une personne ou une chose qu'une autre.
       example: Pour les longs trajets, je préfère le train.
       synonyms: [privilégier, choisir]
 - lemma: premier
@@ -198,6 +197,8 @@
       example: J'habite tout près.
       synonyms: [à côté]
       antonyms: [loin]
+    - definition: Suivi de « de » et d'un nombre, un peu moins de.
+      example: Il a attendu près de deux heures.
 - lemma: présence
   category: n.f.
   senses:
@@ -247,10 +248,13 @@
     - definition: Avoir tel caractère.
       example: Cette méthode présente des risques.
       synonyms: [comporter, avoir, offrir]
-    - definition: Venir en un lieu, ou être candidat.
+    - definition: Venir en un lieu où l'on est attendu.
       labels: [pronominal]
       example: Présentez-vous à l'accueil à neuf heures.
       synonyms: [se rendre, venir]
+    - definition: Être candidat.
+      labels: [pronominal]
+      example: Elle se présente aux élections municipales.
     - definition: Se produire à un moment donné.
       labels: [pronominal]
       example: Une occasion s'est présentée.
@@ -281,7 +285,7 @@
   senses:
     - definition: Serrer pour faire sortir un liquide.
       example: Pressez deux citrons.
-      synonyms: [comprimer, écraser]
+      synonyms: [écraser]
     - definition: Appuyer sur quelque chose.
       example: Elle presse le bouton.
       synonyms: [enfoncer, pousser, actionner]
@@ -365,7 +369,7 @@
     - definition: Homme qui a reçu le pouvoir de célébrer la messe et de donner les sacrements.
       example: Le prêtre a béni les mariés.
       synonyms: [curé, abbé, ecclésiastique]
-    - definition: Ministre d'un culte, quel qu'il soit.
+    - definition: Personne chargée des cérémonies d'un culte, quel qu'il soit.
       example: Les prêtres égyptiens gardaient les temples.
   analogies:
     fonctions du prêtre: [messe, sermon, baptême, confession, bénédiction]
@@ -501,7 +505,7 @@
   category: n.f.
   senses:
     - definition: Établissement où l'on enferme les condamnés et certains accusés.
-      example: Il s'est évadé de la prison.
+      example: La prison de la ville est surpeuplée.
       synonyms: [pénitencier, geôle (litt.), taule (pop.)]
     - definition: Peine qui prive de liberté.
       example: Elle risque deux ans de prison.

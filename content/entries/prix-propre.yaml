@@ -67,8 +67,7 @@
   category: adj.
   senses:
     - definition: Qui vient tout de suite après, dans le temps ou l'espace.
-      example: Je descends au prochain arrêt.
-      synonyms: [suivant]
+      example: Je descends à la prochaine station.
       antonyms: [précédent, dernier]
     - definition: Qui va se produire bientôt.
       example: On annonce son départ prochain.
@@ -101,7 +100,7 @@
       antonyms: [consommation]
     - definition: Ensemble de ce que fournit une terre, une entreprise ou un artiste.
       example: La production de blé a baissé.
-      synonyms: [récolte, rendement]
+      synonyms: [récolte]
     - definition: Financement d'un film ou d'un spectacle, ou l'œuvre elle-même.
       example: C'est une production franco-belge.
       synonyms: [film, réalisation]
@@ -204,7 +203,7 @@
   senses:
     - definition: Tirer un avantage ou un plaisir de quelque chose.
       example: Profitons du beau temps.
-      synonyms: [jouir, bénéficier]
+      synonyms: [jouir]
     - definition: Exploiter sans scrupule.
       example: Il profite de ta gentillesse.
       synonyms: [abuser, se servir]
@@ -287,7 +286,7 @@
     - definition: Aller d'un endroit à un autre pour le plaisir.
       labels: [pronominal]
       example: Ils se promènent le long du canal.
-      synonyms: [se balader, flâner, marcher, déambuler]
+      synonyms: [se balader (fam.), flâner, marcher, déambuler]
     - definition: Conduire dehors pour faire prendre l'air.
       example: Elle promène son chien.
       synonyms: [sortir, balader (fam.)]
@@ -394,7 +393,7 @@
       antonyms: [commun]
     - definition: Qui convient à un usage.
       example: Cette eau est propre à la consommation.
-      synonyms: [apte, bon, approprié]
+      synonyms: [apte, bon]
       antonyms: [impropre]
     - definition: Qui pollue peu.
       example: La ville mise sur les énergies propres.

@@ -42,7 +42,7 @@
   senses:
     - definition: Mettre à l'abri d'un danger ou d'un désagrément.
       example: Ce mur protège le potager du vent.
-      synonyms: [préserver, abriter, garantir, défendre]
+      synonyms: [préserver, abriter, garantir]
       antonyms: [exposer]
     - definition: Favoriser par son aide ou son influence.
       example: Ce prince protégeait les artistes.
@@ -121,6 +121,7 @@
       antonyms: [privé]
     - definition: Ouvert à tous.
       example: La séance est publique.
+      synonyms: [ouvert]
     - definition: Connu de tous.
       example: Leur brouille est désormais publique.
       synonyms: [notoire, officiel, connu]
@@ -190,7 +191,7 @@
   category: adj.
   etymology: Du latin purus.
   senses:
-    - definition: Qui est sans mélange ni souillure.
+    - definition: Qui est sans mélange, que rien n'altère.
       example: L'eau de cette source est pure.
       synonyms: [limpide, propre, sain, clair]
       antonyms: [impur]
@@ -244,7 +245,7 @@
   category: n.m.
   etymology: Du latin quartus.
   senses:
-    - definition: Fraction égale à la moitié d'une moitié.
+    - definition: Chacune des quatre parts égales d'un tout.
       example: Il a mangé un quart de la tarte.
     - definition: Période de service d'une partie de l'équipage à bord d'un navire.
       labels: [marine]
@@ -256,7 +257,7 @@
     - definition: Partie d'une ville qui a son caractère propre.
       example: Nous habitons un quartier calme.
       synonyms: [secteur, faubourg, coin (fam.)]
-    - definition: Portion d'un fruit, d'une bête de boucherie.
+    - definition: Portion d'un fruit ou d'une bête de boucherie.
       example: Veux-tu un quartier de pomme ?
       synonyms: [morceau, tranche, part]
     - definition: Phase de la Lune où la moitié de son disque est éclairée.
@@ -297,7 +298,7 @@
   senses:
     - definition: S'en aller d'un lieu ou cesser une activité.
       example: Elle a quitté son poste en juin.
-      synonyms: [abandonner, laisser, déserter]
+      synonyms: [abandonner, déserter]
       antonyms: [rejoindre]
     - definition: Se séparer de quelqu'un.
       example: Son mari l'a quittée.
@@ -368,7 +369,7 @@
   senses:
     - definition: Ce qui explique ou justifie un fait, un acte.
       example: J'ignore la raison de son départ.
-      synonyms: [motif, cause, explication, mobile, pourquoi]
+      synonyms: [motif, cause, explication, pourquoi]
     - definition: Faculté de penser et de bien juger.
       example: Fiez-vous à votre raison.
       synonyms: [jugement, intelligence, discernement, entendement (sout.)]
@@ -388,12 +389,16 @@
     - definition: Porter à un niveau plus bas.
       example: Le délai a été ramené à huit jours.
       synonyms: [réduire, abaisser, limiter]
+    - definition: Revenir avec une chose.
+      labels: [familier]
+      example: Elle a ramené des épices de son voyage.
+      synonyms: [rapporter]
 - lemma: rang
   category: n.m.
   senses:
     - definition: Suite de personnes ou de choses placées côte à côte.
       example: Il a planté deux rangs de poireaux.
-      synonyms: [rangée, ligne, file]
+      synonyms: [rangée, ligne]
     - definition: Place dans un classement ou une hiérarchie.
       example: Ce pays occupe le troisième rang mondial.
       synonyms: [place, position, échelon]
@@ -431,7 +436,7 @@
   senses:
     - definition: À vive allure ou en peu de temps.
       example: Il a rapidement compris.
-      synonyms: [vite, promptement, aussitôt]
+      synonyms: [vite, promptement]
       antonyms: [lentement]
 - lemma: rappeler
   category: v.
@@ -458,7 +463,7 @@
       synonyms: [lien, relation, corrélation, connexion]
     - definition: Texte ou discours qui rend compte d'une mission, d'une étude.
       example: L'experte a remis son rapport.
-      synonyms: [exposé, bilan, mémoire, procès-verbal]
+      synonyms: [exposé, bilan, procès-verbal]
     - definition: Au pluriel, manière dont des personnes vivent ou traitent ensemble.
       example: Nous avons de bons rapports avec nos voisins.
       synonyms: [relation, contact, échange]

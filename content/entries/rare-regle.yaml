@@ -52,8 +52,10 @@
     - definition: Planche d'un meuble de rangement.
       example: Le dictionnaire est sur le rayon du haut.
       synonyms: [étagère, tablette, planche]
-    - definition: Segment qui joint le centre d'un cercle à son bord ; tige qui relie le moyeu à la jante.
+    - definition: Segment qui joint le centre d'un cercle à son bord.
       example: Tracez un cercle de cinq centimètres de rayon.
+    - definition: Chacune des tiges qui relient le moyeu d'une roue à la jante.
+      example: Un rayon de ma roue avant est cassé.
   analogies:
     lumière: [lueur, reflet, laser, ultraviolet, infrarouge, réfraction]
     cercle: [centre, diamètre, circonférence, arc, compas]
@@ -137,7 +139,7 @@
   etymology: Du latin recipere.
   senses:
     - definition: Entrer en possession de ce qui est donné ou envoyé.
-      example: Elle a reçu une prime.
+      example: Elle a reçu une prime en décembre.
       synonyms: [obtenir, toucher, percevoir]
       antonyms: [donner, envoyer]
     - definition: Faire entrer chez soi un invité, un visiteur.
@@ -145,7 +147,7 @@
       synonyms: [accueillir, inviter, héberger]
     - definition: Être atteint par quelque chose de fâcheux.
       example: Il a reçu un coup.
-      synonyms: [prendre, subir, essuyer, encaisser (fam.)]
+      synonyms: [prendre, encaisser (fam.)]
     - definition: Déclarer qu'un candidat a réussi.
       example: Elle a été reçue au concours.
       synonyms: [admettre]
@@ -300,7 +302,7 @@
       synonyms: [contraindre, condamner, forcer]
     - definition: Changer en menus éléments.
       example: Réduisez les amandes en poudre.
-      synonyms: [transformer, broyer]
+      synonyms: [transformer]
 - lemma: réel
   category: adj.
   etymology: Du latin médiéval realis, de res, « chose ».
@@ -408,7 +410,7 @@
       synonyms: [concerner]
     - definition: Tenir pour.
       example: On le regarde comme un maître.
-      synonyms: [considérer, voir]
+      synonyms: [considérer]
   analogies:
     avec attention: [scruter, dévisager, inspecter, admirer, toiser]
     en cachette: [épier, guetter, lorgner, espionner, surveiller]
@@ -421,7 +423,7 @@
       synonyms: [gouvernement, système, pouvoir]
     - definition: Manière réglée de se nourrir, pour sa santé ou pour maigrir.
       example: Il suit un régime sans sel.
-      synonyms: [diète, cure]
+      synonyms: [diète]
     - definition: Ensemble de dispositions légales propres à un domaine.
       example: Ils ont changé de régime fiscal.
       synonyms: [statut, système]

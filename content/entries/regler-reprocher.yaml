@@ -185,7 +185,7 @@
 - lemma: remercier
   category: v.
   senses:
-    - definition: Exprimer sa gratitude à.
+    - definition: Exprimer sa gratitude à quelqu'un.
       example: Je vous remercie de votre aide.
     - definition: Mettre fin à l'emploi de quelqu'un.
       example: Le club a remercié son entraîneur.
@@ -213,7 +213,10 @@
 - lemma: remonter
   category: v.
   senses:
-    - definition: Aller de nouveau vers le haut.
+    - definition: Gravir de nouveau, ou aller vers l'amont.
+      example: Les saumons remontent la rivière.
+      antonyms: [descendre]
+    - definition: Revenir à un niveau plus élevé.
       example: Les prix remontent.
       synonyms: [augmenter, grimper, se redresser]
       antonyms: [redescendre]
@@ -239,7 +242,11 @@
 - lemma: remplir
   category: v.
   senses:
-    - definition: Occuper ou garnir entièrement un espace, un récipient.
+    - definition: Rendre plein un récipient.
+      example: Remplis la carafe d'eau fraîche.
+      synonyms: [emplir (litt.)]
+      antonyms: [vider]
+    - definition: Occuper entièrement un espace ou une durée.
       example: La foule remplit la place.
       synonyms: [emplir (litt.), envahir, occuper]
       antonyms: [vider]
@@ -256,7 +263,7 @@
       example: Elle a remporté le premier prix.
       synonyms: [gagner, obtenir, conquérir, décrocher (fam.), rafler (fam.)]
       antonyms: [perdre]
-    - definition: Repartir avec ce dont on était venu chargé.
+    - definition: Repartir avec ce que l'on avait apporté.
       example: Le livreur a remporté le colis.
       synonyms: [reprendre]
 - lemma: rencontrer
@@ -264,8 +271,11 @@
   senses:
     - definition: Se trouver en présence de quelqu'un, par hasard ou sur rendez-vous.
       example: J'ai rencontré ta sœur au marché.
-      synonyms: [croiser, voir, apercevoir]
+      synonyms: [croiser, voir]
       antonyms: [manquer]
+    - definition: Faire la connaissance de quelqu'un.
+      example: Elle a rencontré son mari à l'université.
+      synonyms: [connaître]
     - definition: Se heurter à.
       example: Nous avons rencontré des difficultés.
       synonyms: [connaître, éprouver, affronter]
@@ -357,7 +367,7 @@
   senses:
     - definition: S'en aller de nouveau, ou retourner d'où l'on vient.
       example: Ils repartent demain pour Rome.
-      antonyms: [rester]
+      antonyms: [rester, revenir]
     - definition: Se remettre en marche après un arrêt.
       example: L'activité repart enfin.
       synonyms: [reprendre, redémarrer, recommencer]
@@ -400,7 +410,7 @@
     - definition: Être conforme à.
       example: Ce produit répond à nos besoins.
       synonyms: [correspondre, satisfaire, convenir]
-    - definition: Se porter garant.
+    - definition: Avec « de », se porter garant de quelqu'un ou de quelque chose.
       example: Je réponds de son honnêteté.
 - lemma: réponse
   category: n.f.
@@ -410,7 +420,7 @@
       synonyms: [réplique, riposte, repartie, réaction]
       antonyms: [question]
     - definition: Ce qui résout un problème.
-      example: La réponse de l'énigme est à la page suivante.
+      example: La réponse se trouve à la page suivante.
       synonyms: [solution, clé, explication]
 - lemma: repos
   category: n.m.
@@ -440,8 +450,11 @@
     - definition: Remettre à sa place ce que l'on avait soulevé.
       example: Il repose son verre sur la table.
       synonyms: [remettre, replacer]
-    - definition: Rester immobile ; être enterré.
+    - definition: Rester immobile, sans être remué.
       example: Laissez reposer la pâte une heure.
+    - definition: Être enterré quelque part.
+      labels: [soutenu]
+      example: Il repose dans le cimetière de son village.
 - lemma: reprendre
   category: v.
   senses:
@@ -455,7 +468,7 @@
       antonyms: [cesser]
     - definition: Signaler à quelqu'un son erreur.
       example: Il me reprend à chaque faute.
-      synonyms: [corriger, réprimander]
+      synonyms: [corriger]
     - definition: Retrouver la maîtrise de soi.
       labels: [pronominal]
       example: Elle a hésité, puis s'est reprise.

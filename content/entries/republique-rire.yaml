@@ -18,6 +18,8 @@
     - definition: Ensemble de personnes en contact, qui agissent de concert.
       example: La police a démantelé un réseau de faussaires.
       synonyms: [organisation, filière, groupe]
+    - definition: Dans « réseau social », service en ligne où l'on échange des messages et des images.
+      example: La vidéo a fait le tour des réseaux sociaux.
   analogies:
     informatique: [serveur, routeur, connexion, câble, protocole, fibre]
     transports: [ligne, correspondance, nœud, embranchement, desserte]
@@ -77,7 +79,7 @@
       example: Il respecte ses aînés.
       synonyms: [honorer, estimer, vénérer, révérer (sout.)]
       antonyms: [mépriser]
-    - definition: Ne pas porter atteinte à une règle, à un engagement.
+    - definition: Se conformer à une règle, à un engagement.
       example: Respectez les consignes.
       synonyms: [observer, suivre, appliquer]
       antonyms: [enfreindre, violer]
@@ -86,7 +88,7 @@
   senses:
     - definition: Obligation d'assumer ses actes et d'en réparer les suites.
       example: Il reconnaît sa responsabilité dans l'accident.
-      synonyms: [culpabilité, faute, implication]
+      synonyms: [culpabilité, implication]
       antonyms: [irresponsabilité]
     - definition: Fonction qui donne le pouvoir de décider et oblige à rendre des comptes.
       example: On lui a confié la responsabilité du chantier.
@@ -255,7 +257,7 @@
       synonyms: [rentrer, repartir, revenir]
     - definition: Mettre à l'envers ou sur l'autre face.
       example: Retournez le moule sur un plat.
-      synonyms: [renverser, tourner]
+      synonyms: [renverser]
     - definition: Faire repartir vers l'expéditeur.
       example: Retournez-nous le contrat signé.
       synonyms: [renvoyer, réexpédier]
@@ -325,6 +327,9 @@
       example: Il a réussi à la convaincre.
       synonyms: [parvenir, arriver]
       antonyms: [échouer]
+    - definition: Mener à bien ce que l'on entreprend.
+      example: Elle a réussi son examen.
+      antonyms: [rater, manquer]
     - definition: Avoir une issue heureuse.
       example: Notre plan a réussi.
       synonyms: [aboutir, fonctionner, marcher (fam.)]
@@ -397,9 +402,12 @@
     - definition: Être le droit ou le devoir de.
       example: La décision vous revient.
       synonyms: [appartenir, incomber, échoir (sout.)]
-    - definition: Équivaloir à ; coûter au total.
+    - definition: Coûter au total.
       example: Le repas revient à vingt euros.
       synonyms: [se monter, s'élever]
+    - definition: Être équivalent à quelque chose.
+      example: Se taire reviendrait à mentir.
+      synonyms: [équivaloir]
     - definition: Avec « sur », examiner de nouveau ou annuler.
       example: Il est revenu sur sa promesse.
 - lemma: revenu
@@ -419,7 +427,7 @@
       example: J'ai rêvé que je volais.
     - definition: Désirer vivement.
       example: Elle rêve de faire le tour du monde.
-      synonyms: [ambitionner, brûler]
+      synonyms: [ambitionner, brûler (litt.)]
     - definition: Laisser aller son imagination.
       example: Il rêve au lieu d'écouter.
       synonyms: [rêvasser, songer, planer (fam.)]
@@ -524,5 +532,5 @@
   category: n.m.
   senses:
     - definition: Manifestation sonore de la gaieté.
-      example: Sa réponse a déclenché le rire général.
-      synonyms: [hilarité, rigolade (fam.)]
+      example: Sa réponse a déclenché un rire général.
+      synonyms: [rigolade (fam.)]

@@ -16,6 +16,8 @@
     - definition: S'exposer à subir.
       example: Vous risquez une amende.
       synonyms: [encourir]
+    - definition: Suivi de « de », pouvoir subir ou causer quelque chose de fâcheux.
+      example: Tu risques de manquer ton train.
     - definition: Tenter sans être sûr du résultat.
       example: Elle risqua une question.
       synonyms: [hasarder, oser, tenter]
@@ -47,7 +49,7 @@
   category: n.m.
   etymology: Du latin rex.
   senses:
-    - definition: Homme qui, par hérédité le plus souvent, est à vie le chef d'un État.
+    - definition: Homme qui est le chef d'un État à vie, le plus souvent par hérédité.
       example: Le roi a convoqué ses ministres.
       synonyms: [souverain, monarque, prince]
     - definition: Celui qui domine dans son domaine.
@@ -72,7 +74,7 @@
 - lemma: romain
   category: adj.
   senses:
-    - definition: Qui appartient à l'empire des Césars, ou à la capitale de l'Italie.
+    - definition: Qui appartient à la capitale de l'Italie, ou à l'empire dont elle fut le centre dans l'Antiquité.
       example: Nîmes conserve des monuments romains.
     - definition: Se dit des chiffres notés par les lettres I, V, X, L, C, D et M.
       example: Les siècles s'écrivent en chiffres romains.
@@ -223,7 +225,7 @@
 - lemma: russe
   category: n.m.
   senses:
-    - definition: Langue slave de Tolstoï, écrite en alphabet cyrillique.
+    - definition: Langue slave écrite en alphabet cyrillique, parlée notamment à Moscou.
       example: Il apprend le russe.
 - lemma: sable
   category: n.m.
@@ -241,7 +243,7 @@
   senses:
     - definition: Contenant souple, ouvert par le haut, qui sert à transporter des choses.
       example: Mets les provisions dans le sac.
-      synonyms: [cabas, sacoche, besace, poche]
+      synonyms: [cabas, sacoche, besace]
     - definition: Dévastation d'une ville par des soldats.
       labels: [soutenu]
       example: Le sac de Rome frappa les esprits.
@@ -298,7 +300,7 @@
       example: L'automne est ma saison préférée.
     - definition: Partie de l'année marquée par un climat, une récolte ou une activité.
       example: C'est la saison des cerises.
-      synonyms: [époque, période, temps]
+      synonyms: [époque, période]
     - definition: Ensemble d'épisodes d'une série diffusés à la suite.
       example: J'attends la troisième saison.
   analogies:

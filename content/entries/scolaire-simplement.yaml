@@ -88,7 +88,6 @@
   senses:
     - definition: Ce que l'on sait et que l'on ne doit pas dire.
       example: Elle n'a jamais trahi mes secrets.
-      synonyms: [confidence]
     - definition: Moyen ou explication que peu de gens connaissent.
       example: Quel est le secret de sa réussite ?
       synonyms: [clé, recette, mystère]
@@ -174,7 +173,7 @@
   senses:
     - definition: Chacune des deux glandes de la poitrine qui, chez la femme, produisent le lait.
       example: Elle donne le sein à son bébé.
-    - definition: Partie intérieure d'un ensemble.
+    - definition: Dans « au sein de », intérieur d'un groupe ou d'un ensemble.
       example: Le débat fait rage au sein du parti.
       synonyms: [cœur]
 - lemma: semaine
@@ -184,7 +183,7 @@
     - definition: Période de sept jours, notamment du lundi au dimanche.
       example: Je reviens dans une semaine.
       synonyms: [huitaine]
-    - definition: Ensemble des jours ouvrables.
+    - definition: Ensemble des jours de travail, par opposition au samedi et au dimanche.
       example: En semaine, je me lève tôt.
   analogies:
     jours: [lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche]
@@ -241,8 +240,8 @@
       example: Je sens une douleur au genou.
       synonyms: [ressentir, éprouver, percevoir]
     - definition: Percevoir par l'odorat.
-      example: Sens ce parfum.
-      synonyms: [humer, respirer, flairer, renifler]
+      example: Sens un peu ce parfum.
+      synonyms: [humer, respirer, renifler]
     - definition: Répandre une odeur.
       example: Le linge sent la lavande.
       synonyms: [embaumer, fleurer (litt.)]
@@ -343,7 +342,7 @@
       synonyms: [département, bureau, direction]
     - definition: Travail dont on est chargé, notamment auprès de clients ou de l'État.
       example: Il prend son service à huit heures.
-      synonyms: [poste, travail, garde]
+      synonyms: [poste, garde]
     - definition: Activité économique qui ne produit pas de biens matériels.
       example: La banque propose de nouveaux services.
       synonyms: [prestation]
@@ -368,8 +367,8 @@
       antonyms: [desservir, trahir]
     - definition: Faire usage de.
       labels: [pronominal]
-      example: Elle se sert de son charme.
-      synonyms: [user, jouer]
+      example: Elle se sert d'un couteau pour ouvrir le colis.
+      synonyms: [user (sout.)]
 - lemma: seuil
   category: n.m.
   senses:
@@ -402,8 +401,7 @@
       example: Je veux seulement comprendre.
       synonyms: [uniquement, simplement, juste]
     - definition: Pas avant tel moment.
-      example: Elle vient seulement d'arriver.
-      synonyms: [juste]
+      example: Il est arrivé seulement hier.
     - definition: En tête de proposition, introduit une restriction.
       example: J'irais bien, seulement je travaille.
       synonyms: [cependant, toutefois]
@@ -457,7 +455,7 @@
       synonyms: [indice, symptôme, marque, manifestation]
     - definition: Mouvement fait pour communiquer.
       example: Il m'a fait un signe de la main.
-      synonyms: [geste, signal]
+      synonyms: [geste]
     - definition: Marque écrite qui a une valeur convenue.
       example: Que veut dire ce signe sur la carte ?
       synonyms: [symbole, caractère, pictogramme]
@@ -468,8 +466,8 @@
   etymology: Du latin signare, « marquer ».
   senses:
     - definition: Apposer son nom sur un écrit pour l'approuver ou s'en dire l'auteur.
-      example: Les deux pays ont signé un traité.
-      synonyms: [parapher, conclure]
+      example: Signez le contrat au bas de la page.
+      synonyms: [parapher]
     - definition: Tracer sur soi une croix, de la main.
       labels: [pronominal]
       example: Elle se signe en entrant dans l'église.
@@ -477,7 +475,10 @@
   category: v.
   etymology: Du latin significare.
   senses:
-    - definition: Avoir pour sens ou pour conséquence.
+    - definition: Avoir pour sens, en parlant d'un mot ou d'un symbole.
+      example: Que signifie ce mot ?
+      synonyms: [vouloir dire, désigner]
+    - definition: Être l'indice de quelque chose, ou l'avoir pour conséquence.
       example: Son silence signifie qu'il refuse.
       synonyms: [indiquer, impliquer, montrer]
     - definition: Faire savoir de façon ferme ou officielle.

@@ -36,7 +36,7 @@
   senses:
     - definition: Qui concerne la vie en groupe et les rapports entre les individus.
       example: La politesse facilite la vie sociale.
-      synonyms: [collectif, communautaire]
+      synonyms: [collectif]
       antonyms: [individuel]
     - definition: Qui concerne les conditions de vie et de travail, et leur amélioration.
       example: La ville construit des logements sociaux.
@@ -91,8 +91,7 @@
   etymology: Du latin sero, « tard ».
   senses:
     - definition: Fin du jour et premières heures de la nuit.
-      example: Le soir descend sur la vallée.
-      synonyms: [crépuscule]
+      example: Je t'appellerai ce soir.
       antonyms: [matin]
   analogies:
     fin du jour: [couchant, pénombre, brunante (Québec), vespéral, étoile]
@@ -128,7 +127,7 @@
   senses:
     - definition: Personne qui sert dans une armée.
       example: Les soldats montent au front.
-      synonyms: [militaire, combattant, guerrier, troufion (fam.)]
+      synonyms: [militaire, combattant, troufion (fam.)]
       antonyms: [civil]
   analogies:
     sortes: [fantassin, artilleur, parachutiste, légionnaire, conscrit, mercenaire]
@@ -177,7 +176,7 @@
   senses:
     - definition: S'enfoncer dans l'eau, en parlant d'un bateau.
       example: Le cargo a sombré en une heure.
-      synonyms: [couler, s'abîmer (litt.)]
+      synonyms: [couler, faire naufrage]
       antonyms: [flotter]
     - definition: Se laisser gagner par un état sans pouvoir réagir.
       example: Il a sombré dans le désespoir.
@@ -199,7 +198,7 @@
   senses:
     - definition: État d'une personne qui dort.
       example: Un bruit a troublé son sommeil.
-      synonyms: [repos, somme]
+      synonyms: [repos]
       antonyms: [veille, éveil]
     - definition: Envie de dormir.
       example: Le sommeil me gagne.
@@ -295,7 +294,7 @@
       antonyms: [entrer, rentrer]
     - definition: Aller se distraire hors de chez soi.
       example: Ils sortent tous les samedis.
-    - definition: Mettre dehors.
+    - definition: Tirer une chose de l'endroit où elle se trouve.
       example: Il sort une lettre de sa poche.
       synonyms: [tirer, retirer, extraire]
       antonyms: [rentrer]
@@ -317,7 +316,6 @@
       synonyms: [soin, goût]
     - definition: Plante des jardins à fleurs jaunes ou orange.
       example: Des soucis bordent l'allée.
-      synonyms: [calendula]
 - lemma: souffler
   category: v.
   etymology: Du latin sufflare.
@@ -343,7 +341,6 @@
     - definition: Subir un dommage.
       example: Les vignes ont souffert du gel.
       synonyms: [pâtir]
-      antonyms: [profiter]
     - definition: Accepter sans réagir.
       labels: [soutenu]
       example: Il ne souffre pas la contradiction.
@@ -412,7 +409,7 @@
   category: n.f.
   etymology: De sourdre, « jaillir ».
   senses:
-    - definition: Eau qui sort de terre ; endroit où naît un cours d'eau.
+    - definition: Eau qui sort de terre, ou endroit où naît un cours d'eau.
       example: Nous avons bu à la source.
       synonyms: [fontaine]
     - definition: Ce qui produit quelque chose.
@@ -525,7 +522,7 @@
   senses:
     - definition: Divertissement présenté à un public.
       example: Le spectacle dure deux heures.
-      synonyms: [représentation, séance, show]
+      synonyms: [représentation, séance, show (fam.)]
     - definition: Ce qui s'offre au regard.
       example: La ville inondée offrait un triste spectacle.
       synonyms: [tableau, scène, vision, vue]

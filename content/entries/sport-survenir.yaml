@@ -169,7 +169,6 @@
   senses:
     - definition: Être en assez grande quantité, ou assez efficace, pour ce que l'on veut.
       example: Deux heures suffiront.
-      antonyms: [manquer]
     - definition: Contenter quelqu'un sans qu'il faille davantage.
       example: Votre parole me suffit.
 - lemma: suffisamment
@@ -307,8 +306,7 @@
       example: Les chambres sont à l'étage supérieur.
       antonyms: [inférieur]
     - definition: Qui l'emporte en quantité, en valeur ou en rang.
-      example: Ce café est de qualité supérieure.
-      synonyms: [excellent, meilleur]
+      example: Son salaire est supérieur au mien.
       antonyms: [inférieur]
     - definition: Qui marque du dédain.
       example: Il prend un air supérieur.
@@ -340,6 +338,10 @@
     - definition: Avoir à sa charge.
       example: Le vendeur supportera les frais.
       synonyms: [assumer, payer]
+    - definition: Encourager un sportif ou une équipe ; cet emploi, venu de l'anglais, est critiqué.
+      labels: [sport, familier]
+      example: Il supporte le club de sa ville.
+      synonyms: [soutenir, encourager]
 - lemma: supposer
   category: v.
   senses:
@@ -436,7 +438,6 @@
       synonyms: [étonnement, stupéfaction, stupeur, ébahissement]
     - definition: Événement, plaisir ou présent auquel on ne s'attend pas.
       example: J'ai une surprise pour toi.
-      synonyms: [cadeau]
 - lemma: surtout
   category: adv.
   senses:

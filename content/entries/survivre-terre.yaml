@@ -3,7 +3,6 @@
   senses:
     - definition: Échapper à la mort.
       example: Tous les passagers ont survécu.
-      synonyms: [réchapper]
       antonyms: [périr, succomber]
     - definition: Continuer d'exister après la disparition de quelqu'un ou de quelque chose.
       example: Cette coutume a survécu dans les campagnes.
@@ -61,7 +60,6 @@
       example: Pose le vase sur la table.
     - definition: Nourriture servie aux repas.
       example: Il aime les plaisirs de la table.
-      synonyms: [gastronomie, cuisine]
     - definition: Présentation méthodique de données.
       example: Consultez la table des matières.
       synonyms: [liste, index, répertoire]
@@ -80,7 +78,7 @@
       example: L'élève passe au tableau.
     - definition: Données disposées en lignes et en colonnes.
       example: Reportez les résultats dans le tableau.
-      synonyms: [grille, table]
+      synonyms: [grille]
     - definition: Évocation d'ensemble.
       example: Il a brossé un sombre tableau de la situation.
       synonyms: [portrait, description, panorama, bilan]
@@ -181,6 +179,8 @@
     - definition: À une heure avancée du jour ou de la nuit.
       example: Nous nous couchons tard.
       antonyms: [tôt]
+    - definition: Dans « plus tard », à un moment à venir.
+      example: Nous en reparlerons plus tard.
 - lemma: tas
   category: n.m.
   senses:
@@ -194,7 +194,7 @@
 - lemma: taux
   category: n.m.
   senses:
-    - definition: Rapport entre deux quantités, exprimé le plus souvent pour cent.
+    - definition: Rapport entre deux quantités, exprimé le plus souvent en pourcentage.
       example: Le taux de réussite augmente.
       synonyms: [pourcentage, proportion]
     - definition: Montant fixé par une règle ou par le marché.
@@ -343,7 +343,7 @@
   category: n.m.
   etymology: Du latin tempus.
   senses:
-    - definition: Milieu où se succèdent les événements ; portion mesurable de ce milieu.
+    - definition: Durée dans laquelle se succèdent les événements, et que l'on peut mesurer.
       example: Le temps de cuisson est de dix minutes.
       synonyms: [durée]
     - definition: État de l'atmosphère à un moment donné.
@@ -412,7 +412,7 @@
       example: La digue a tenu.
       synonyms: [résister]
       antonyms: [céder]
-    - definition: Être attaché à quelqu'un ou à quelque chose ; vouloir absolument.
+    - definition: Avec « à », être attaché à quelqu'un ou à quelque chose, ou vouloir absolument.
       example: Je tiens à vous remercier.
     - definition: Avoir la charge de.
       example: Elle tient un hôtel.
@@ -488,9 +488,11 @@
     - definition: Sol considéré dans sa nature ou son relief.
       example: Le terrain est marécageux.
       synonyms: [sol, terre]
-    - definition: Lieu où se déroule l'action concrète ; sujet d'une discussion.
+    - definition: Domaine sur lequel porte une discussion.
       example: Je ne vous suivrai pas sur ce terrain.
       synonyms: [sujet, plan]
+    - definition: Lieu de l'action concrète, par opposition aux bureaux.
+      example: Les enquêteurs sont sur le terrain.
   analogies:
     relief: [plat, pente, butte, creux, talus, accidenté]
     aménager: [arpenter, borner, défricher, niveler, clôturer, lotir]

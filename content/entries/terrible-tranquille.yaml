@@ -9,7 +9,7 @@
       example: Il fait un vent terrible.
       synonyms: [violent, redoutable, infernal]
       antonyms: [léger]
-    - definition: Digne d'admiration.
+    - definition: Remarquable ; s'emploie surtout à la forme négative.
       labels: [familier]
       example: Ce film n'est pas terrible.
       synonyms: [formidable, fameux, génial (fam.)]
@@ -92,7 +92,7 @@
       example: Elle se destine au théâtre.
       synonyms: [scène]
     - definition: Bâtiment où l'on donne des pièces.
-      example: Le théâtre est complet ce soir.
+      example: Le théâtre est plein ce soir.
       synonyms: [salle]
     - definition: Lieu où se passe un événement.
       example: Cette plaine fut le théâtre d'une bataille.
@@ -149,7 +149,7 @@
       example: Quelle leçon en tirez-vous ?
       synonyms: [dégager, retirer, déduire]
     - definition: Reproduire sur papier.
-      example: On a tiré mille exemplaires.
+      example: On a tiré ce livre à mille exemplaires.
       synonyms: [imprimer]
     - definition: Venir à bout d'une difficulté.
       labels: [pronominal]
@@ -235,15 +235,16 @@
       example: Le vent est tombé.
       synonyms: [faiblir, baisser, se calmer, diminuer]
       antonyms: [monter]
-    - definition: Passer soudain à un état.
-      example: Elle est tombée amoureuse.
-      synonyms: [devenir]
-    - definition: Arriver à telle date ou par hasard.
+    - definition: Passer soudain dans un certain état.
+      example: Elle est tombée malade en voyage.
+    - definition: Arriver à telle date.
       example: Noël tombe un lundi.
     - definition: Être vaincu, renversé ou tué.
       example: La ville est tombée après un long siège.
       synonyms: [capituler, succomber, céder]
       antonyms: [résister]
+    - definition: Avec « sur », rencontrer ou trouver par hasard.
+      example: Je suis tombé sur un vieil ami.
 - lemma: top
   category: n.m.
   senses:
@@ -327,7 +328,7 @@
   category: adv.
   etymology: De tous et jours.
   senses:
-    - definition: En tout temps, ou chaque fois.
+    - definition: En tout temps, sans exception ni interruption.
       example: Il est toujours en retard.
       synonyms: [constamment, continuellement, invariablement, perpétuellement]
       antonyms: [jamais]
@@ -348,7 +349,7 @@
       example: C'est ton tour de jouer.
     - definition: Action qui demande de l'adresse ou de la malice.
       example: Il m'a joué un tour.
-      synonyms: [farce, niche (vieilli)]
+      synonyms: [farce]
     - definition: Ligne qui borde une chose ; sa longueur.
       example: Mesurez le tour du tronc.
       synonyms: [circonférence, pourtour, périmètre]
@@ -360,7 +361,7 @@
   senses:
     - definition: Construction nettement plus haute que large.
       example: Du haut de la tour, on voit la mer.
-      synonyms: [donjon, beffroi, gratte-ciel]
+      synonyms: [donjon, beffroi]
     - definition: Pièce des échecs qui se déplace le long des rangées et des colonnes.
       example: La tour prend le fou.
   analogies:
@@ -451,7 +452,7 @@
     - definition: Faire comparaître devant un tribunal.
       labels: [droit]
       example: Il a été traduit en justice.
-      synonyms: [déférer, citer, assigner]
+      synonyms: [déférer]
 - lemma: train
   category: n.m.
   senses:
@@ -464,6 +465,8 @@
     - definition: Ensemble de décisions prises en même temps.
       example: On annonce un train de mesures.
       synonyms: [série, ensemble, batterie]
+    - definition: Dans « en train de », indique qu'une action est en cours.
+      example: Elle est en train de lire.
   analogies:
     matériel: [locomotive, wagon, voiture, compartiment, couchette]
     réseau: [gare, quai, rail, aiguillage, caténaire, tunnel]
@@ -530,7 +533,6 @@
   senses:
     - definition: Agir de telle façon envers quelqu'un.
       example: Elle le traite comme son fils.
-      synonyms: [considérer]
     - definition: Donner à quelqu'un un nom injurieux.
       example: Il m'a traité de menteur.
       synonyms: [qualifier]

@@ -155,7 +155,7 @@
     - definition: Commettre une erreur.
       labels: [pronominal]
       example: Tout le monde peut se tromper.
-      synonyms: [se méprendre, se fourvoyer, se planter (fam.)]
+      synonyms: [se méprendre (sout.), se fourvoyer (sout.), se planter (fam.)]
     - definition: Être infidèle à son conjoint.
       example: Il trompe sa femme.
       synonyms: [trahir]
@@ -177,7 +177,7 @@
   category: n.m.
   senses:
     - definition: Enfoncement dans une surface.
-      example: Le chien a fait un trou dans le jardin.
+      example: Les ouvriers ont creusé un trou dans le jardin.
       synonyms: [creux, cavité, excavation, fosse]
       antonyms: [bosse]
     - definition: Vide qui traverse une chose de part en part.
@@ -231,7 +231,7 @@
 - lemma: trouver
   category: v.
   senses:
-    - definition: Rencontrer ce que l'on cherchait, ou tomber dessus par hasard.
+    - definition: Découvrir ce que l'on cherchait, ou rencontrer par hasard.
       example: J'ai trouvé un bel appartement.
       synonyms: [découvrir, dénicher, dégoter (fam.)]
       antonyms: [perdre]
@@ -259,7 +259,7 @@
 - lemma: tuer
   category: v.
   senses:
-    - definition: Faire mourir de mort violente.
+    - definition: Faire mourir de façon violente.
       example: Les bandits ont tué le gardien.
       synonyms: [assassiner, abattre, exécuter, supprimer, descendre (fam.)]
       antonyms: [épargner]
@@ -388,7 +388,9 @@
   senses:
     - definition: Nécessité d'agir sans attendre.
       example: Il a compris l'urgence de la situation.
-    - definition: Cas qui demande des soins immédiats ; au pluriel, service d'hôpital qui les donne.
+    - definition: Cas qui demande des soins ou une intervention sans délai.
+      example: Le médecin a été appelé pour une urgence.
+    - definition: Au pluriel, service d'un hôpital qui accueille les cas pressants.
       example: On l'a conduit aux urgences.
 - lemma: usage
   category: n.m.
@@ -442,7 +444,7 @@
 - lemma: utiliser
   category: v.
   senses:
-    - definition: Se servir de.
+    - definition: Se servir de quelque chose.
       example: Utilisez un couteau bien aiguisé.
       synonyms: [employer, prendre]
     - definition: Tirer parti de quelqu'un ou de quelque chose.

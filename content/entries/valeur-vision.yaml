@@ -31,6 +31,8 @@
     - definition: Faire obtenir.
       example: Ce rôle lui a valu bien des éloges.
       synonyms: [attirer, procurer, rapporter]
+    - definition: Avec « mieux », être préférable.
+      example: Il vaut mieux partir tôt.
 - lemma: van
   category: n.m.
   senses:
@@ -110,7 +112,7 @@
   senses:
     - definition: Céder contre de l'argent.
       example: Ils ont vendu leur stock.
-      synonyms: [céder, écouler, liquider, brader]
+      synonyms: [céder, écouler, liquider]
       antonyms: [acheter]
     - definition: Livrer quelqu'un par intérêt.
       example: Il a vendu ses complices.
@@ -204,7 +206,7 @@
   category: n.f.
   etymology: Du latin veritas.
   senses:
-    - definition: Ce qui est conforme aux faits.
+    - definition: Ce qui est conforme aux faits, par opposition à l'erreur et au mensonge.
       example: Il refuse de voir la vérité.
       synonyms: [réalité, évidence]
       antonyms: [mensonge, erreur]
@@ -365,7 +367,7 @@
   senses:
     - definition: Suite d'images animées enregistrées par un moyen électronique.
       example: Elle a mis une vidéo en ligne.
-      synonyms: [film, clip, séquence]
+      synonyms: [film, clip]
     - definition: Technique qui permet d'enregistrer et de diffuser ces images.
       example: L'arbitre a recours à la vidéo.
   analogies:
@@ -456,7 +458,7 @@
   senses:
     - definition: Boisson alcoolisée obtenue par la fermentation du raisin.
       example: Ce vin accompagne bien le poisson.
-      synonyms: [cru, pinard (fam.), piquette (péj.)]
+      synonyms: [cru, pinard (fam.)]
   analogies:
     production: [vigne, cépage, vendange, pressoir, cuve, tonneau]
     dégustation: [robe, bouquet, tanin, millésime, sommelier, carafe]
@@ -506,7 +508,7 @@
   senses:
     - definition: Partie avant de la tête humaine.
       example: Un sourire éclaire son visage.
-      synonyms: [figure, face, physionomie, frimousse (fam.), minois]
+      synonyms: [figure, physionomie, frimousse (fam.), minois]
     - definition: Manière dont une chose se présente.
       example: La ville a changé de visage.
       synonyms: [aspect, allure, physionomie, apparence]
@@ -523,7 +525,7 @@
     - definition: Chercher à obtenir.
       example: Elle vise la présidence.
       synonyms: [ambitionner, briguer, convoiter]
-    - definition: S'appliquer à.
+    - definition: Concerner en particulier une personne ou une chose.
       example: Cette mesure vise les jeunes conducteurs.
       synonyms: [concerner, cibler, toucher]
 - lemma: vision

@@ -74,7 +74,6 @@
       synonyms: [habiter, résider, demeurer, loger]
     - definition: Tirer sa subsistance de.
       example: Elle vit de sa musique.
-      synonyms: [subsister]
     - definition: Faire l'expérience de.
       example: Nous avons vécu des moments difficiles.
       synonyms: [connaître, traverser, passer]
@@ -319,7 +318,7 @@
   senses:
     - definition: Déplacement vers un lieu assez éloigné.
       example: Ils préparent un voyage en Asie.
-      synonyms: [périple, expédition, circuit, séjour]
+      synonyms: [périple, expédition, séjour]
     - definition: Allée et venue faite pour transporter quelque chose.
       example: Il a fallu trois voyages pour tout monter.
       synonyms: [trajet, tour]
