@@ -7,15 +7,16 @@ import type { MapViewProps } from '../types';
 /** At zoom 0 a 256-point tile spans 360°, and a phone is about one and a half tiles wide. */
 const DEGREES_AT_ZOOM_ZERO = 540;
 const MAX_DELTA = 120;
+const POLE_LATITUDE = 90;
 
 export function getRegion({ latitude, longitude, zoom }: GeoPlace): Region {
   const longitudeDelta = Math.min(MAX_DELTA, DEGREES_AT_ZOOM_ZERO / 2 ** zoom);
-  return {
-    latitude,
-    longitude,
-    longitudeDelta,
-    latitudeDelta: longitudeDelta * Math.cos((latitude * Math.PI) / 180),
-  };
+  const latitudeDelta = Math.min(
+    longitudeDelta * Math.cos((latitude * Math.PI) / 180),
+    // A region that extends past a pole is invalid.
+    2 * (POLE_LATITUDE - Math.abs(latitude)),
+  );
+  return { latitude, longitude, latitudeDelta, longitudeDelta };
 }
 
 export function NativeMapView({ place, title, mapType, onLoad }: MapViewProps): ReactElement {

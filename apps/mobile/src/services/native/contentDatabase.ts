@@ -10,15 +10,26 @@ export interface BundledContent {
   manifest: ContentManifest;
 }
 
+/** An interrupted extraction leaves a partial file in the cache, which takes the next one's space. */
+function deleteExtractedAssets(): void {
+  for (const item of Paths.cache.list()) {
+    if (item.name.endsWith('.db')) item.delete();
+  }
+}
+
 async function copyAsset(assetId: number, destination: File): Promise<void> {
   // A new instance, since a cached one would still point at the file moved by an earlier attempt.
   const { name, type, hash, uri } = Asset.fromModule(assetId);
-  const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
-  if (!localUri) throw new Error(`Asset ${uri} has no localUri after downloadAsync`);
-  const source = new File(localUri);
-  // Android extracts the asset to the cache, and moving it leaves no second copy. On iOS it is in the bundle.
-  if (source.uri.startsWith(Paths.cache.uri)) await source.move(destination);
-  else await source.copy(destination);
+  try {
+    const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
+    if (!localUri) throw new Error(`Asset ${uri} has no localUri after downloadAsync`);
+    const source = new File(localUri);
+    // Android extracts the asset to the cache, and moving it leaves no second copy. On iOS it is in the bundle.
+    if (source.uri.startsWith(Paths.cache.uri)) await source.move(destination);
+    else await source.copy(destination);
+  } finally {
+    deleteExtractedAssets();
+  }
 }
 
 function createContentDirectory(directory: Directory, assetId: number): ContentDirectory {
@@ -27,7 +38,9 @@ function createContentDirectory(directory: Directory, assetId: number): ContentD
     getByteCount: (fileName) => new File(directory, fileName).size,
     getFreeByteCount: () => Paths.availableDiskSpace,
     copyBundledContent: (fileName) => copyAsset(assetId, new File(directory, fileName)),
-    renameFile: (fileName, newFileName) => new File(directory, fileName).rename(newFileName),
+    // Before Android 8, `rename` copies the file, whereas `moveSync` is atomic.
+    renameFile: (fileName, newFileName) =>
+      new File(directory, fileName).moveSync(new File(directory, newFileName)),
     deleteFile: (fileName) => new File(directory, fileName).delete(),
   };
 }
@@ -39,6 +52,7 @@ export async function openContentDatabase(
   // iOS backs up the documents directory, which must not hold data that the app can restore itself.
   const directory = new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'content');
   directory.create({ idempotent: true });
+  deleteExtractedAssets();
   const fileName = await installContent(
     createContentDirectory(directory, assetId),
     manifest,

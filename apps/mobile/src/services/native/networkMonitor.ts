@@ -1,9 +1,9 @@
-import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
 import type { NetworkMonitor } from '../types';
 
-/** `isConnected` is null while unknown. The request itself then finds out. */
+/** Both systems report `isConnected: false` for the type "unknown". The request itself then finds out. */
 function getIsOnline(state: NetInfoState): boolean {
-  return state.isConnected !== false;
+  return state.type !== NetInfoStateType.none;
 }
 
 export function createNetworkMonitor(): NetworkMonitor {
@@ -11,6 +11,14 @@ export function createNetworkMonitor(): NetworkMonitor {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     checkIsOnline: async () => getIsOnline(await NetInfo.refresh()),
-    subscribe: (listener) => NetInfo.addEventListener((state) => listener(getIsOnline(state))),
+    subscribe(listener) {
+      // Each `refresh` notifies the subscribers, so one that calls `checkIsOnline` would loop forever.
+      let previousType: NetInfoStateType | undefined;
+      return NetInfo.addEventListener((state) => {
+        if (state.type === previousType) return;
+        previousType = state.type;
+        listener(getIsOnline(state));
+      });
+    },
   };
 }
