@@ -4,18 +4,17 @@
 - type: anglicism
   words: [adresser]
   text: "*Adresser un problème* calque *to address*. Partout, on écrit plutôt *traiter* ou *aborder* un problème."
-- type: anglicism
-  words: [affecter]
-  text: "Au sens neutre de « concerner », *affecter* est parfois critiqué au Québec ; *toucher* ou *influer sur* conviennent."
+  guide: adresser-probleme
 - type: anglicism
   words: [agenda]
   text: "Au sens d'« ordre du jour » ou de « programme politique », *agenda* est critiqué en France comme au Québec."
 - type: anglicism
   words: [agressif]
-  text: "Un vendeur *agressif* est, en bon français, *dynamique* ou *combatif*. Ce sens élogieux est critiqué au Québec."
+  text: "*Agressif*, pris en bonne part (*un vendeur agressif*), est parfois critiqué ; on peut écrire *dynamique* ou *combatif*."
 - type: anglicism
   words: [alternative]
   text: "Au sens de « solution de rechange », *alternative* est répandu mais critiqué en France ; *autre solution* ne choque personne."
+  guide: alternative
 - type: anglicism
   words: [altération]
   text: "Les *altérations* d'un vêtement sont des *retouches*. Cet emploi se rencontre au Québec, où il est critiqué."
@@ -28,9 +27,11 @@
 - type: anglicism
   words: [application]
   text: "*Faire application* s'entend au Québec, où il est critiqué : on *pose sa candidature*, on *postule*."
+  guide: appliquer-postuler
 - type: anglicism
   words: [appliquer]
   text: "*Appliquer sur un poste* est critiqué au Québec ; on écrit *postuler* ou *poser sa candidature*."
+  guide: appliquer-postuler
 - type: anglicism
   words: [apprécier]
   text: "*J'apprécierais que* calque l'anglais ; au Québec, on recommande *je vous saurais gré de*."
@@ -40,12 +41,10 @@
 - type: anglicism
   words: [assumer]
   text: "*J'assume que* calque *to assume*. On écrit partout *je suppose* ou *je présume que*."
+  guide: assumer
 - type: anglicism
   words: [attractif]
   text: "Au sens de « séduisant », *attractif* est courant en France, où certains lui préfèrent *attrayant*."
-- type: anglicism
-  words: [audience]
-  text: "L'*audience* d'un spectacle est son *public* ou son *auditoire*. Cet emploi est critiqué au Québec."
 - type: anglicism
   words: [aviseur]
   text: "Un *aviseur légal* est un *conseiller juridique*. Le calque est critiqué au Québec."
@@ -82,6 +81,7 @@
 - type: anglicism
   words: [charge]
   text: "Être *en charge de* calque *in charge of*. En France comme au Québec, on conseille *chargé de* ou *responsable de*."
+  guide: en-charge-de
 - type: anglicism
   words: [charger]
   text: "*Charger* vingt dollars, c'est les *demander* ou les *facturer*. L'emploi est critiqué au Québec."
@@ -102,7 +102,8 @@
   text: "*Être confiant que* calque l'anglais. En France comme au Québec, on conseille *avoir bon espoir que* ou *être persuadé que*."
 - type: anglicism
   words: [confortable]
-  text: "Un fauteuil est *confortable* ; une personne est *à l'aise*. *Être confortable avec* une idée est critiqué partout."
+  text: "Un fauteuil est *confortable* ; une personne est *à l'aise*. *Être confortable avec* une idée est généralement critiqué."
+  guide: versatile
 - type: anglicism
   words: [connexion]
   text: "Avoir des *connexions*, c'est avoir des *relations*. L'emploi est critiqué au Québec."
@@ -126,13 +127,15 @@
   text: "Les *coupures* budgétaires sont des *compressions* ou des *coupes*. L'emploi est discuté au Québec."
 - type: anglicism
   words: [dédier]
-  text: "Un personnel *dédié* est *dévoué* ou *affecté* à une tâche. En France, on critique aussi *dédié* pour *consacré* ou *réservé*."
+  text: "Sous l'influence de *dedicated*, *dédié* remplace souvent *consacré*, *réservé* ou *dévoué*. Ces emplois sont parfois critiqués en France et au Québec."
 - type: anglicism
   words: [définitivement]
-  text: "Pour acquiescer, on dit *certainement* ou *assurément* ; *définitivement* signifie « pour toujours ». L'emploi est critiqué partout."
+  text: "Pour acquiescer, on dit *certainement* ou *assurément* ; *définitivement* signifie « pour toujours ». L'emploi est généralement critiqué."
+  guide: definitivement
 - type: anglicism
   words: [délai]
   text: "Un vol qui subit un *délai* a du *retard*. L'emploi est critiqué au Québec."
+  guide: delai
 - type: anglicism
   words: [délivrer]
   text: "*Délivrer* des résultats ou un message calque *to deliver*. En France, on conseille *obtenir*, *fournir* ou *transmettre*."
@@ -144,10 +147,11 @@
   text: "Le *dépôt* versé à la commande est un *acompte* ; celui d'une bouteille, une *consigne*. Ces emplois sont critiqués au Québec."
 - type: anglicism
   words: [développer]
-  text: "*Développer* une maladie ou un produit est courant ; au Québec, on propose aussi *contracter* et *mettre au point*."
+  text: "*Développer* une maladie ou un produit, sous l'influence de l'anglais, est devenu courant ; on peut aussi écrire *contracter* et *mettre au point*."
 - type: anglicism
   words: [digital]
   text: "*Digital* se rapporte aux doigts. Pour l'informatique, on recommande *numérique*, en France comme au Québec."
+  guide: digital
 - type: anglicism
   words: [disposer]
   text: "*Disposer* des déchets, c'est les *jeter* ou les *éliminer*. L'emploi est critiqué au Québec."
@@ -156,13 +160,13 @@
   text: "Un vol ou un marché *domestique* est *intérieur*. L'emploi est critiqué en France et au Québec."
 - type: anglicism
   words: [dramatique]
-  text: "Une hausse *dramatique* qui n'a rien de tragique est *spectaculaire*. L'emploi est critiqué partout."
+  text: "Une hausse *dramatique* qui n'a rien de tragique est *spectaculaire*. L'emploi est généralement critiqué."
 - type: anglicism
   words: [drastique]
   text: "Des mesures *drastiques* sont *draconiennes* ou *radicales*. Le mot, longtemps critiqué au Québec et en France, est aujourd'hui courant."
 - type: anglicism
   words: [dû]
-  text: "*Dû à* ne peut ouvrir un complément de cause (*dû à la pluie, …*) : on écrit *en raison de*. Le calque est critiqué au Québec."
+  text: "Employé comme préposition (*dû à la pluie, le match est annulé*), *dû à* calque *due to* et est critiqué au Québec : on écrit *en raison de*. *Un retard dû à la pluie* est correct."
 - type: anglicism
   words: [effectif]
   text: "Une règle *effective* le 1er mai *entre en vigueur* à cette date. L'emploi est critiqué au Québec."
@@ -192,7 +196,7 @@
   text: "À l'école primaire ou secondaire, on parle d'*élèves* ; *étudiant*, en ce sens, est critiqué au Québec."
 - type: anglicism
   words: [évidence]
-  text: "Les *évidences* scientifiques sont des *preuves* ou des *données probantes*. L'emploi est critiqué partout."
+  text: "Les *évidences* scientifiques sont des *preuves* ou des *données probantes*. L'emploi est généralement critiqué."
 - type: anglicism
   words: [exécutif]
   text: "Un *exécutif* d'entreprise est un *cadre supérieur* ; celui d'un syndicat, son *bureau*. L'emploi est critiqué au Québec."
@@ -208,6 +212,7 @@
 - type: anglicism
   words: [faire]
   text: "*Faire sens* et *faire du sens* calquent *to make sense*. En France comme au Québec, on conseille *avoir du sens*."
+  guide: faire-sens
 - type: anglicism
   words: [figurer]
   text: "*Figurer* un coût, c'est le *calculer* ou le *prévoir*. L'emploi est critiqué au Québec."
@@ -222,7 +227,7 @@
   text: "*Finaliser* est très répandu ; en France, certains lui préfèrent *achever*, *conclure* ou *mettre au point*."
 - type: anglicism
   words: [focus]
-  text: "Mettre le *focus* sur un sujet, c'est y mettre l'*accent*. L'emprunt est critiqué en France et au Québec."
+  text: "Mettre le *focus* sur un sujet, c'est y mettre l'*accent*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [fournaise]
   text: "L'appareil qui chauffe une maison est une *chaudière* ; *fournaise*, en ce sens, est discuté au Québec."
@@ -244,6 +249,7 @@
 - type: anglicism
   words: [impacter]
   text: "*Impacter* est critiqué en France comme au Québec ; on peut écrire *toucher*, *affecter* ou *avoir un effet sur*."
+  guide: impacter
 - type: anglicism
   words: [implémenter]
   text: "Admis en informatique, *implémenter* est critiqué ailleurs, en France comme au Québec : on *met en œuvre* un projet."
@@ -256,12 +262,13 @@
 - type: anglicism
   words: [initier]
   text: "On *initie* une personne à un art. *Initier* un projet est critiqué en France et au Québec : on le *lance*."
+  guide: initier
 - type: anglicism
   words: [intermission]
   text: "La pause d'un spectacle est l'*entracte* ; *intermission* est critiqué au Québec."
 - type: anglicism
   words: [introduire]
-  text: "*Introduire* un ami à quelqu'un, c'est le lui *présenter*. L'emploi est critiqué partout."
+  text: "*Introduire* un ami à quelqu'un, c'est le lui *présenter*. L'emploi est généralement critiqué."
 - type: anglicism
   words: [inventaire]
   text: "Avoir un article *en inventaire*, c'est l'avoir *en stock*. L'emploi est critiqué au Québec."
@@ -324,7 +331,7 @@
   text: "*S'objecter à* calque *to object*. Au Québec, on recommande *s'opposer à*."
 - type: anglicism
   words: [occupation]
-  text: "Sur un formulaire, on demande la *profession* ; *occupation*, en ce sens, est critiqué au Québec."
+  text: "Sur un formulaire, *occupation* au sens de *profession* est parfois critiqué au Québec."
 - type: anglicism
   words: [opérer]
   text: "*Opérer* un commerce ou une machine, c'est l'*exploiter* ou la *faire fonctionner*. L'emploi est critiqué au Québec."
@@ -333,7 +340,8 @@
   text: "Une usine *en opération* est *en activité*. Le tour est critiqué au Québec."
 - type: anglicism
   words: [opportunité]
-  text: "Au sens d'« occasion », *opportunité* est très répandu mais critiqué en France ; le mot désigne d'abord ce qui est opportun."
+  text: "Au sens d'« occasion », *opportunité* est très répandu mais critiqué en France ; le mot désigne d'abord le caractère de ce qui est opportun."
+  guide: opportunite
 - type: anglicism
   words: [ordre]
   text: "*Hors d'ordre* et *en bon ordre* calquent l'anglais : un appareil est *en panne* ou *en bon état*. Ces tours sont critiqués au Québec."
@@ -348,7 +356,7 @@
   text: "La *parade* de mode est un *défilé*. L'emploi est critiqué au Québec."
 - type: anglicism
   words: [partir]
-  text: "*Partir* une entreprise, c'est la *lancer* ou la *fonder*. Le tour est critiqué au Québec."
+  text: "*Partir une entreprise*, tour familier du Québec souvent rapproché de *to start*, se dit dans un texte soigné *lancer* ou *fonder* une entreprise."
 - type: anglicism
   words: [passe]
   text: "La *passe* d'autobus est une *carte* ou un *laissez-passer*. L'emploi est critiqué au Québec."
@@ -393,7 +401,7 @@
   text: "Le papier que remet le médecin est une *ordonnance* ; *prescription*, en ce sens, est discuté au Québec."
 - type: anglicism
   words: [prévaloir]
-  text: "Les conditions qui *prévalent* sont celles qui *règnent*. Ce sens affaibli est critiqué au Québec."
+  text: "*Prévaloir* signifie « l'emporter ». Le sens affaibli de « régner, exister » (*les conditions qui prévalent*) est parfois critiqué au Québec."
 - type: anglicism
   words: [privé]
   text: "Un cours *privé* est un cours *particulier*. L'emploi est discuté au Québec."
@@ -408,16 +416,17 @@
   text: "*Questionner* une décision, c'est la *mettre en question*. L'emploi est critiqué en France et au Québec."
 - type: anglicism
   words: [quitter]
-  text: "*Il a quitté*, sans complément, est critiqué au Québec : on écrit *il est parti* ou *il a démissionné*."
+  text: "*Il a quitté*, sans complément, s'entend au Québec et en Afrique. Le tour est parfois critiqué ; on peut écrire *il est parti* ou *il a démissionné*."
 - type: anglicism
   words: [rapporter]
   text: "*Se rapporter* à un supérieur, c'est *relever* de lui ou *se présenter* à lui. L'emploi est critiqué au Québec."
 - type: anglicism
   words: [réaliser]
   text: "Au sens de « se rendre compte », *réaliser* vient de l'anglais. Longtemps critiqué en France, il est aujourd'hui largement admis."
+  guide: realiser
 - type: anglicism
   words: [record]
-  text: "Pour le *record*, ou *pour les archives*, calque l'anglais ; un *record* médical est un *dossier*. L'emploi est critiqué au Québec."
+  text: "Au sens de *dossier* (*un record médical*) ou d'*archives*, *record* est un anglicisme critiqué au Québec."
 - type: anglicism
   words: [référer]
   text: "*Référer* un patient à un spécialiste, c'est l'*adresser* à lui. L'emploi est critiqué au Québec."
@@ -441,7 +450,7 @@
   text: "*Je reviens vers vous* est critiqué en France ; on peut écrire *je vous recontacterai* ou *je vous répondrai*."
 - type: anglicism
   words: [sanctuaire]
-  text: "Un *sanctuaire* d'oiseaux est une *réserve* ou un *refuge*. L'emploi est critiqué au Québec."
+  text: "Un *sanctuaire* d'oiseaux est une *réserve* ou un *refuge*. Ce sens, venu de l'anglais, est parfois critiqué au Québec."
 - type: anglicism
   words: [sauver]
   text: "*Sauver* du temps ou de l'argent, c'est en *gagner* ou en *économiser*. L'emploi est critiqué au Québec."
@@ -457,9 +466,6 @@
 - type: anglicism
   words: [siéger]
   text: "On siège *à* un comité ; *siéger sur* calque l'anglais et est critiqué au Québec."
-- type: anglicism
-  words: [significatif]
-  text: "Une hausse *significative* est souvent simplement *importante*. Ce sens est parfois critiqué au Québec."
 - type: anglicism
   words: [solide]
   text: "Un meuble en chêne *solide* est en chêne *massif*. L'emploi est critiqué au Québec."
@@ -481,12 +487,14 @@
 - type: anglicism
   words: [supporter]
   text: "*Supporter* une équipe ou un projet, c'est les *soutenir*. Ce sens est critiqué en France et au Québec."
+  guide: supporter
 - type: anglicism
   words: [supposé]
   text: "*Être supposé* faire, pour *être censé* faire, est parfois critiqué au Québec."
 - type: anglicism
   words: [sympathie]
   text: "À un deuil, on offre ses *condoléances* ; *mes sympathies* est discuté au Québec."
+  guide: condoleances
 - type: anglicism
   words: [tapis]
   text: "Un *tapis mur à mur* est une *moquette*. Le calque est critiqué au Québec."
@@ -495,10 +503,11 @@
   text: "Un *payeur de taxes* est un *contribuable*. Le calque est critiqué au Québec."
 - type: anglicism
   words: [temps]
-  text: "Le *temps supplémentaire* désigne les *heures supplémentaires*. Le calque est critiqué au Québec."
+  text: "*Temps supplémentaire*, courant au Québec pour *heures supplémentaires*, y est parfois critiqué comme un calque d'*overtime*."
 - type: anglicism
   words: [terme]
   text: "*En termes de*, au sens de « en matière de », est critiqué en France ; le *terme* d'un élu est son *mandat*."
+  guide: en-termes-de
 - type: anglicism
   words: [trafic]
   text: "Au sens de « circulation routière », *trafic* est admis en France ; il a été critiqué au Québec."
@@ -513,10 +522,11 @@
   text: "*Avoir du trouble*, c'est avoir des *ennuis*. Le tour est critiqué au Québec."
 - type: anglicism
   words: [vente]
-  text: "Un article *en vente* à prix réduit est *en solde* ; une *vente de garage* est un *vide-grenier*. Le premier emploi est critiqué au Québec."
+  text: "Au Québec, *en vente* au sens d'*en solde* est critiqué ; *vente de garage*, très courant, y a pour équivalent *vente-débarras*."
 - type: anglicism
   words: [versatile]
   text: "*Versatile* signifie « inconstant ». Au sens de *polyvalent*, il est critiqué en France et au Québec."
+  guide: versatile
 - type: anglicism
   words: [versus]
   text: "*Versus* est venu par l'anglais ; au Québec, on recommande *contre* ou *par opposition à*."
@@ -528,13 +538,15 @@
   text: "Courant en France, *baby-sitter* est évité au Québec, où l'on dit *gardien* ou *gardienne d'enfants*."
 - type: anglicism
   words: [background]
-  text: "Selon le sens, on écrit *arrière-plan*, *contexte* ou *formation*. L'emprunt est critiqué en France et au Québec."
+  text: "Selon le sens, on écrit *arrière-plan*, *contexte* ou *formation*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [backup]
   text: "On recommande *sauvegarde* ou *copie de secours*, en France comme au Québec."
+  guide: anglicismes-informatique
 - type: anglicism
   words: [best-seller]
   text: "Admis en France, *best-seller* est concurrencé au Québec par *succès de librairie*."
+  guide: anglicismes-commerce
 - type: anglicism
   words: [blacklister]
   text: "On peut écrire *mettre sur liste noire* ou *exclure*. Le verbe est critiqué en France et au Québec."
@@ -547,15 +559,18 @@
 - type: anglicism
   words: [brainstorming]
   text: "On propose *remue-méninges*, bien implanté au Québec et recommandé en France."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [break]
   text: "Faire un *break*, c'est faire une *pause*. L'emprunt est familier en France et critiqué au Québec."
 - type: anglicism
   words: [briefing]
   text: "On peut écrire *réunion préparatoire* ou *instructions* ; au Canada, on emploie aussi *breffage*."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [bug]
   text: "En France comme au Québec, on recommande la forme *bogue*."
+  guide: anglicismes-informatique
 - type: anglicism
   words: [building]
   text: "On écrit plutôt *immeuble*, *tour* ou *gratte-ciel*. L'emprunt est critiqué au Québec."
@@ -565,12 +580,13 @@
 - type: anglicism
   words: [burn-out]
   text: "On recommande *épuisement professionnel*, en France comme au Québec."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [business]
   text: "Dans un texte soigné, en France comme au Québec, on écrit *affaires*, *commerce* ou *entreprise*."
 - type: anglicism
   words: [buzz]
-  text: "Faire le *buzz*, c'est *faire grand bruit*. L'emprunt est critiqué en France et au Québec."
+  text: "Faire le *buzz*, c'est *faire grand bruit*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [camping-car]
   text: "Courant en France, le mot a pour équivalent recommandé *autocaravane*, plus employé au Québec."
@@ -580,12 +596,14 @@
 - type: anglicism
   words: [casting]
   text: "On recommande *distribution* pour les rôles et *audition* pour la sélection, surtout au Québec."
+  guide: anglicismes-medias
 - type: anglicism
   words: [challenge]
   text: "*Challenge* est critiqué en France et au Québec ; *défi* le remplace presque toujours."
 - type: anglicism
   words: [challenger]
   text: "Le nom se rend par *aspirant* ou *rival* ; le verbe, critiqué en France, par *mettre au défi*."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [charter]
   text: "On recommande *vol affrété* en France et *vol nolisé* au Québec."
@@ -593,35 +611,39 @@
   words: [chat]
   text: "Pour la conversation en ligne, le Québec dit *clavardage* ; en France, on recommande *dialogue en ligne*."
 - type: anglicism
-  words: [check-list]
+  words: [checklist]
   text: "On recommande *liste de contrôle* ou *liste de vérification*, en France comme au Québec."
 - type: anglicism
   words: [check-up]
   text: "On recommande *bilan de santé*, en France comme au Québec."
 - type: anglicism
   words: [checker]
-  text: "Familier et critiqué partout, *checker* se remplace par *vérifier*."
+  text: "Familier, *checker* se remplace par *vérifier*."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [chewing-gum]
   text: "Courant en Europe, le mot est évité au Québec, où l'on dit *gomme à mâcher*."
 - type: anglicism
   words: [clash]
-  text: "On peut écrire *affrontement* ou *altercation*. L'emprunt est critiqué en France."
+  text: "On peut écrire *affrontement* ou *altercation*. L'emprunt est parfois critiqué en France."
 - type: anglicism
   words: [cloud]
   text: "On recommande *nuage* en France et *infonuagique* au Québec."
+  guide: anglicismes-informatique
 - type: anglicism
   words: [coach]
   text: "On recommande *entraîneur* dans le sport et *mentor* ou *accompagnateur* ailleurs, surtout au Québec."
+  guide: anglicismes-sport
 - type: anglicism
   words: [coaching]
   text: "On peut écrire *accompagnement* ou *mentorat*, recommandés en France et au Québec."
 - type: anglicism
   words: [come-back]
-  text: "*Retour* suffit presque toujours. L'emprunt est critiqué en France et au Québec."
+  text: "*Retour* suffit presque toujours. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [cookie]
   text: "En informatique, on recommande *témoin de connexion*, surtout au Québec."
+  guide: anglicismes-informatique
 - type: anglicism
   words: [cool]
   text: "Familier partout, *cool* se rend dans un texte soigné par *détendu* ou *agréable*."
@@ -633,34 +655,40 @@
   text: "On recommande *écrasement* pour un avion, surtout au Québec, et *panne* pour un ordinateur."
 - type: anglicism
   words: [customiser]
-  text: "*Personnaliser* dit la même chose. L'emprunt est critiqué en France et au Québec."
+  text: "*Personnaliser* dit la même chose. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [deadline]
-  text: "On écrit *date limite* ou *échéance*. L'emprunt est critiqué en France et au Québec."
+  text: "On écrit *date limite* ou *échéance*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [deal]
-  text: "On écrit *accord*, *marché* ou *affaire*. L'emprunt est critiqué en France et au Québec."
+  text: "On écrit *accord*, *marché* ou *affaire*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
+  guide: anglicismes-commerce
 - type: anglicism
   words: [dealer]
   text: "On peut écrire *revendeur* ou *trafiquant*, préférés au Québec."
 - type: anglicism
   words: [débriefing]
-  text: "On peut écrire *bilan* ou *compte rendu*, recommandés en France et au Québec."
+  text: "On peut écrire *bilan*, *réunion-bilan* ou *compte rendu*."
 - type: anglicism
   words: [discount]
   text: "On écrit *rabais*, *remise* ou *à bas prix*. L'emprunt est critiqué au Québec."
+  guide: anglicismes-commerce
 - type: anglicism
   words: [dispatcher]
-  text: "*Répartir* dit la même chose. L'emprunt est critiqué en France et au Québec."
+  text: "*Répartir* dit la même chose. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [dressing]
   text: "Courant en France, ce faux anglicisme se rend par *penderie* ou *garde-robe*, préférés au Québec."
+  guide: faux-anglicismes
 - type: anglicism
-  words: [e-mail]
-  text: "On recommande *courriel*, né au Québec et adopté par l'administration française."
+  words: [e-mail, mail]
+  text: "Pour le message électronique, on recommande *courriel*, né au Québec et adopté par l'administration française."
+  guide: courriel
 - type: anglicism
   words: [fair-play]
   text: "Admis en France, *fair-play* est concurrencé au Québec par *esprit sportif*."
+  guide: anglicismes-sport
 - type: anglicism
   words: [fake]
   text: "On écrit *faux* ou *trucage* ; pour *fake news*, la France recommande *infox* et le Québec *fausse nouvelle*."
@@ -672,7 +700,7 @@
   text: "On recommande *restauration rapide*, en France comme au Québec."
 - type: anglicism
   words: [feed-back]
-  text: "On recommande *retour* en France et *rétroaction* au Québec."
+  text: "On peut écrire *retour*, *commentaires* ou *rétroaction*, ce dernier étant usuel au Québec."
 - type: anglicism
   words: [feeling]
   text: "On peut écrire *intuition* ou *impression*. L'emprunt est familier en France et critiqué au Québec."
@@ -684,13 +712,15 @@
   text: "On recommande *retour en arrière*, en France comme au Québec."
 - type: anglicism
   words: [flyer]
-  text: "On écrit *prospectus*, *tract* ou *dépliant*. L'emprunt est critiqué en France et au Québec."
+  text: "On écrit *prospectus*, *tract* ou *dépliant*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [follower]
-  text: "On recommande *abonné*, en France comme au Québec."
+  text: "Sur les réseaux sociaux, *abonné* est l'équivalent usuel, en France comme au Québec."
+  guide: anglicismes-medias
 - type: anglicism
   words: [footing]
   text: "Ce faux anglicisme, propre à l'Europe, se rend par *course à pied* ; il est inusité au Québec."
+  guide: faux-anglicismes
 - type: anglicism
   words: [forwarder]
   text: "*Transférer* ou *faire suivre* suffisent. Le verbe est critiqué en France et au Québec."
@@ -702,52 +732,53 @@
   text: "Familier des deux côtés de l'Atlantique, *fun* se rend dans un texte soigné par *amusant* ou *plaisir*."
 - type: anglicism
   words: [gap]
-  text: "On écrit *écart* ou *fossé*. L'emprunt est critiqué en France et au Québec."
+  text: "On écrit *écart* ou *fossé*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [goal]
   text: "On écrit *gardien de but*. L'emprunt, vieilli en France, est critiqué au Québec."
+  guide: anglicismes-sport
 - type: anglicism
   words: [hacker]
-  text: "On recommande *pirate informatique* pour l'intrus, en France comme au Québec."
+  text: "Pour l'auteur d'une intrusion, on écrit *pirate informatique* ; *hacker* désigne aussi un simple virtuose de la programmation."
 - type: anglicism
   words: [hardware]
   text: "On écrit *matériel*, qui l'a emporté en France comme au Québec."
 - type: anglicism
   words: [hashtag]
   text: "On recommande *mot-dièse* en France et *mot-clic* au Québec."
+  guide: anglicismes-medias
 - type: anglicism
   words: [hit]
   text: "On peut écrire *succès* ou, familièrement, *tube*. L'emprunt est critiqué au Québec."
 - type: anglicism
   words: [hobby]
   text: "*Passe-temps* dit la même chose, et on le préfère au Québec."
+  guide: anglicismes-sport
 - type: anglicism
   words: [hold-up]
   text: "On peut écrire *vol à main armée*, recommandé au Québec."
 - type: anglicism
   words: [hotline]
-  text: "On recommande *assistance téléphonique*, en France comme au Québec."
+  text: "On peut écrire *assistance téléphonique* ou *ligne d'assistance*."
 - type: anglicism
   words: [interview]
   text: "Admis en France, *interview* cède souvent la place, au Québec, à *entrevue*."
+  guide: anglicismes-medias
 - type: anglicism
   words: [jackpot]
   text: "On peut écrire *gros lot*, préféré au Québec."
 - type: anglicism
   words: [jet-lag]
-  text: "On écrit *décalage horaire*. L'emprunt est critiqué en France et au Québec."
+  text: "On écrit *décalage horaire*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [job]
   text: "Familier, masculin en Europe et féminin au Québec, *job* se rend à l'écrit par *emploi* ou *travail*."
-- type: anglicism
-  words: [jogging]
-  text: "Admis partout pour l'activité, le mot est critiqué au Québec quand il désigne le *survêtement*."
 - type: anglicism
   words: [joint-venture]
   text: "On recommande *coentreprise*, en France comme au Québec."
 - type: anglicism
   words: [kidnapping]
-  text: "*Enlèvement* et *rapt* sont préférés dans la langue juridique, en France comme au Québec."
+  text: "*Kidnapping* est courant, mais la langue juridique dit *enlèvement*, en France comme au Québec."
 - type: anglicism
   words: [kit]
   text: "Selon le sens, on écrit *trousse*, *nécessaire* ou *prêt-à-monter*, recommandés au Québec."
@@ -757,9 +788,11 @@
 - type: anglicism
   words: [leasing]
   text: "On recommande *crédit-bail* ou *location avec option d'achat*, en France comme au Québec."
+  guide: anglicismes-commerce
 - type: anglicism
   words: [lifting]
-  text: "Ce faux anglicisme a pour équivalents recommandés *lissage* en France et *redrapage* au Québec."
+  text: "Ce faux anglicisme (l'anglais dit *facelift*) peut se rendre par *lissage* ou, au figuré, par *rénovation*."
+  guide: faux-anglicismes
 - type: anglicism
   words: [light]
   text: "Pour un aliment, on écrit *allégé* ou *léger*. L'emprunt est critiqué au Québec."
@@ -768,13 +801,14 @@
   text: "On écrit *liste* ou *listage*, recommandés en France et au Québec."
 - type: anglicism
   words: [live]
-  text: "On écrit *en direct* ou *en public*. L'emprunt est critiqué en France et au Québec."
+  text: "On écrit *en direct* ou *en public*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [lobby]
   text: "On peut écrire *groupe de pression* ; pour l'entrée d'un hôtel, le Québec recommande *hall*."
 - type: anglicism
   words: [login]
   text: "On recommande *identifiant*, en France comme au Québec."
+  guide: anglicismes-informatique
 - type: anglicism
   words: [look]
   text: "Familier en France et discuté au Québec, *look* se rend par *allure* ou *style*."
@@ -785,35 +819,36 @@
   words: [low-cost]
   text: "On recommande *à bas coût* en France et *à bas prix* au Québec."
 - type: anglicism
-  words: [mail]
-  text: "Pour le message électronique, on recommande *courriel*, en France comme au Québec."
-- type: anglicism
   words: [mailing]
   text: "On recommande *publipostage*, en France comme au Québec."
 - type: anglicism
   words: [management]
   text: "Admis en France, le mot est souvent remplacé au Québec par *gestion* ou *direction*."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [manager]
   text: "On peut écrire *cadre*, *responsable* ou *gestionnaire*, ce dernier étant usuel au Québec."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [marketing]
   text: "L'emprunt est admis partout ; en France, l'administration recommande *mercatique*, peu employé."
+  guide: anglicismes-commerce
 - type: anglicism
   words: [meeting]
   text: "Admis en France pour un rassemblement politique, *meeting* est critiqué au Québec au sens de *réunion*."
 - type: anglicism
-  words: [melting-pot]
+  words: [melting pot]
   text: "*Creuset* offre la même image, et on le recommande au Québec."
 - type: anglicism
   words: [must]
-  text: "On peut écrire *un incontournable*. L'emprunt est critiqué en France et au Québec."
+  text: "On peut écrire *un incontournable*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [news]
-  text: "On écrit *nouvelles* ou *informations*. L'emprunt est critiqué en France et au Québec."
+  text: "On écrit *nouvelles* ou *informations*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [newsletter]
   text: "On recommande *lettre d'information* en France et *infolettre* au Québec."
+  guide: anglicismes-medias
 - type: anglicism
   words: [non-stop]
   text: "On écrit *sans arrêt*, *sans escale* ou *en continu*, préférés au Québec."
@@ -822,7 +857,8 @@
   text: "On recommande *en mer* pour une installation et *extraterritorial* pour la finance, en France comme au Québec."
 - type: anglicism
   words: [open space]
-  text: "On recommande *bureau paysager* en France et *aire ouverte* au Québec."
+  text: "On peut écrire *bureau paysager* ou, comme au Québec, *bureau à aire ouverte*."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [outsider]
   text: "Admis en France, *outsider* est souvent remplacé au Québec par *négligé*."
@@ -838,21 +874,27 @@
 - type: anglicism
   words: [package]
   text: "On recommande *forfait* ou *offre groupée*, en France comme au Québec."
+  guide: anglicismes-commerce
 - type: anglicism
   words: [packaging]
   text: "On recommande *conditionnement* ou *emballage*, en France comme au Québec."
+  guide: anglicismes-commerce
 - type: anglicism
   words: [parking]
   text: "Courant en Europe, *parking* est remplacé au Québec par *stationnement*."
+  guide: faux-anglicismes
 - type: anglicism
   words: [patch]
   text: "On recommande *timbre* en médecine et *correctif* en informatique, surtout au Québec."
+  guide: anglicismes-informatique
 - type: anglicism
   words: [penalty]
-  text: "Courant en Europe, le mot a pour équivalent *tir de réparation*, préféré au Québec."
+  text: "Courant en Europe, *penalty* a pour équivalents *tir de réparation* et, au Québec, *tir de pénalité*."
+  guide: anglicismes-sport
 - type: anglicism
   words: [people]
   text: "Ce faux anglicisme, critiqué en France, se rend par *célébrités* ou *vedettes*."
+  guide: faux-anglicismes
 - type: anglicism
   words: [pickpocket]
   text: "Admis en France, le mot a pour équivalent *voleur à la tire*, préféré au Québec."
@@ -861,34 +903,40 @@
   text: "Courant en Europe, le mot a pour équivalent *perçage*, recommandé au Québec."
 - type: anglicism
   words: [pitch]
-  text: "On peut écrire *résumé* ou *argumentaire*. L'emprunt est critiqué en France et au Québec."
+  text: "On peut écrire *résumé* ou *argumentaire*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [planning]
   text: "Courant en France, *planning* est remplacé au Québec par *calendrier*, *horaire* ou *planification*."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [play-back]
-  text: "On recommande *présonorisation*, peu employé en France ; au Québec, on critique aussi son synonyme *lip-sync*."
+  text: "L'équivalent français, *présonorisation*, est peu employé ; au Québec, on entend surtout un autre emprunt, *lip-sync*."
 - type: anglicism
   words: [playlist]
   text: "On recommande *liste de lecture* ou *liste d'écoute*, surtout au Québec."
 - type: anglicism
   words: [podcast]
   text: "Le Québec dit *balado* ; en France, l'administration recommande *audio à la demande*."
+  guide: anglicismes-medias
 - type: anglicism
   words: [pop-up]
   text: "On recommande *fenêtre intruse* en France et *fenêtre contextuelle* au Québec."
 - type: anglicism
   words: [poster]
   text: "Pour l'image, *affiche* est préféré au Québec ; pour un message en ligne, on peut écrire *publier*."
+  guide: anglicismes-medias
 - type: anglicism
   words: [pressing]
   text: "Ce faux anglicisme européen correspond au *nettoyeur* québécois ; on peut écrire *teinturerie*."
+  guide: faux-anglicismes
 - type: anglicism
   words: [prime time]
   text: "On recommande *heure de grande écoute*, en France comme au Québec."
+  guide: anglicismes-medias
 - type: anglicism
   words: [process]
-  text: "On écrit *procédé* ou *processus*. L'emprunt est critiqué en France."
+  text: "On écrit *procédé* ou *processus*. L'emprunt est parfois critiqué en France."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [puzzle]
   text: "Admis en Europe, *puzzle* est remplacé au Québec par *casse-tête*."
@@ -898,9 +946,11 @@
 - type: anglicism
   words: [replay]
   text: "On recommande *rediffusion* ou *rattrapage*, en France comme au Québec."
+  guide: anglicismes-medias
 - type: anglicism
   words: [reporting]
-  text: "On peut écrire *compte rendu* ou *rapport d'activité*. L'emprunt est critiqué en France et au Québec."
+  text: "On peut écrire *compte rendu* ou *rapport d'activité*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [roller]
   text: "Courant en France, le mot est remplacé au Québec par *patin à roues alignées*."
@@ -913,6 +963,7 @@
 - type: anglicism
   words: [scoop]
   text: "On recommande *exclusivité* en France et *primeur* au Québec."
+  guide: anglicismes-medias
 - type: anglicism
   words: [score]
   text: "Admis en Europe, *score* est concurrencé au Québec par *marque* et *pointage*."
@@ -925,6 +976,7 @@
 - type: anglicism
   words: [shopping]
   text: "Courant en Europe, *shopping* est remplacé au Québec par *magasinage*."
+  guide: anglicismes-commerce
 - type: anglicism
   words: [show]
   text: "*Spectacle* est préféré dans un texte soigné, en France comme au Québec."
@@ -936,7 +988,8 @@
   text: "On recommande *planche à roulettes*, en France comme au Québec."
 - type: anglicism
   words: [slide]
-  text: "On écrit *diapositive*. L'emprunt est critiqué en France et au Québec."
+  text: "On écrit *diapositive*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [smartphone]
   text: "Le Québec dit *téléphone intelligent* ; en France, l'administration recommande *mobile multifonction*."
@@ -946,12 +999,15 @@
 - type: anglicism
   words: [snowboard]
   text: "Courant en Europe, le mot est remplacé au Québec par *planche à neige*."
+  guide: anglicismes-sport
 - type: anglicism
   words: [software]
   text: "On écrit *logiciel*, qui l'a emporté en France comme au Québec."
+  guide: anglicismes-informatique
 - type: anglicism
   words: [spam]
   text: "Le Québec dit *pourriel* ; en France, on écrit aussi *courrier indésirable*."
+  guide: anglicismes-informatique
 - type: anglicism
   words: [speech]
   text: "On écrit *discours* ou *allocution*. L'emprunt est familier en France et critiqué au Québec."
@@ -961,6 +1017,7 @@
 - type: anglicism
   words: [sponsor]
   text: "On recommande *parraineur* en France et *commanditaire* au Québec."
+  guide: anglicismes-commerce
 - type: anglicism
   words: [sponsoriser]
   text: "On recommande *parrainer* en France et *commanditer* au Québec."
@@ -972,10 +1029,10 @@
   text: "On peut écrire *vaporisateur* ou *aérosol*, préférés au Québec."
 - type: anglicism
   words: [staff]
-  text: "On écrit *personnel* ou *équipe*. L'emprunt est critiqué en France et au Québec."
+  text: "On écrit *personnel* ou *équipe*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [stand-by]
-  text: "On écrit *en attente* ou *en veille*. L'emprunt est critiqué en France et au Québec."
+  text: "On écrit *en attente* ou *en veille*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [standing]
   text: "Un immeuble de *standing* est *de prestige* ou *haut de gamme*. L'emprunt est critiqué au Québec."
@@ -987,7 +1044,7 @@
   text: "On recommande *jeune pousse* en France et *entreprise en démarrage* au Québec."
 - type: anglicism
   words: [sticker]
-  text: "*Autocollant* dit la même chose. L'emprunt est critiqué en France et au Québec."
+  text: "*Autocollant* dit la même chose. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [stopper]
   text: "Admis en France, *stopper* cède à *arrêter* dans un texte soigné, surtout au Québec."
@@ -1000,6 +1057,7 @@
 - type: anglicism
   words: [talk-show]
   text: "On recommande *émission-débat*, en France comme au Québec."
+  guide: anglicismes-medias
 - type: anglicism
   words: [teaser]
   text: "On recommande *accroche* ou *aguiche*, en France comme au Québec."
@@ -1011,7 +1069,7 @@
   text: "Pour une amende, *ticket* est critiqué au Québec, où l'on recommande *contravention*."
 - type: anglicism
   words: [timing]
-  text: "On peut écrire *minutage*, *calendrier* ou *choix du moment*. L'emprunt est critiqué en France et au Québec."
+  text: "On peut écrire *minutage*, *calendrier* ou *choix du moment*. L'emprunt est déconseillé au Québec et parfois critiqué en France."
 - type: anglicism
   words: [toaster]
   text: "Pour l'appareil, on écrit *grille-pain*. L'emprunt est critiqué au Québec."
@@ -1027,6 +1085,7 @@
 - type: anglicism
   words: [turnover]
   text: "On recommande *rotation du personnel* en France et *roulement* au Québec."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [walkman]
   text: "Ce nom de marque a été remplacé par *baladeur*, recommandé en France et au Québec."
@@ -1038,7 +1097,8 @@
   text: "Admis en Europe, *week-end* est concurrencé au Québec par *fin de semaine*."
 - type: anglicism
   words: [workshop]
-  text: "*Atelier* dit la même chose. L'emprunt est critiqué en France et au Québec."
+  text: "*Atelier* dit la même chose. L'emprunt est déconseillé au Québec et parfois critiqué en France."
+  guide: anglicismes-bureau
 - type: anglicism
   words: [zapping]
   text: "Courant en France, le mot a pour équivalent *zappage*, recommandé au Québec."

@@ -1,12 +1,13 @@
 - type: confusion
   words: [abjurer, adjurer]
   text: "*Abjurer* une foi, c'est y renoncer ; *adjurer* quelqu'un, c'est le supplier."
-- type: confusion
-  words: [aborigène, arboricole]
-  text: "*Aborigène* signifie « originaire du pays » et n'a pas de r après le a ; *arboricole* qualifie ce qui vit dans les arbres."
+- type: other
+  words: [aborigène]
+  text: "*Aborigène* vient du latin *ab origine*, « depuis l'origine ». Le mot n'a aucun rapport avec *arbre* : *arborigène* est un barbarisme."
 - type: confusion
   words: [acception, acceptation]
   text: "Une *acception* est un sens d'un mot ; une *acceptation*, un consentement."
+  guide: acception-acceptation
 - type: confusion
   words: [accident, incident]
   text: "L'*accident* cause un dommage ; l'*incident* n'est qu'une difficulté passagère."
@@ -22,6 +23,7 @@
 - type: confusion
   words: [affection, affectation]
   text: "L'*affection* est un attachement ou une maladie ; l'*affectation*, un manque de naturel ou une nomination."
+  guide: affection-affectation
 - type: confusion
   words: [affermer, affermir]
   text: "On *afferme* une terre en la louant ; on *affermit* son autorité."
@@ -37,15 +39,17 @@
 - type: confusion
   words: [agonir, agoniser]
   text: "On *agonit* quelqu'un d'injures ; un mourant *agonise*."
+  guide: agonir
 - type: confusion
   words: [aiguiller, aiguillonner]
   text: "*Aiguiller*, c'est orienter ; *aiguillonner*, stimuler."
 - type: confusion
   words: [alcoolique, alcoolisé]
-  text: "Une personne est *alcoolique* ; une boisson *alcoolisée* contient de l'alcool, à l'origine ajouté."
+  text: "Une boisson *alcoolisée* contient de l'alcool ; *alcoolique* se dit surtout d'une personne dépendante, mais aussi des boissons dans la langue administrative."
 - type: confusion
   words: [allocation, allocution]
   text: "Une *allocation* se verse ; une *allocution* se prononce."
+  guide: allocation-allocution
 - type: confusion
   words: [allusion, illusion]
   text: "Une *allusion* évoque sans nommer ; une *illusion* trompe."
@@ -58,9 +62,11 @@
 - type: confusion
   words: [amener, apporter]
   text: "On *amène* une personne ou un animal ; on *apporte* ce qui se porte."
+  guide: amener-apporter
 - type: confusion
   words: [amener, emmener]
   text: "On *amène* vers le lieu dont on parle ; on *emmène* avec soi en le quittant."
+  guide: amener-apporter
 - type: confusion
   words: [amnistie, armistice]
   text: "Une *amnistie* efface des condamnations ; un *armistice* suspend les combats."
@@ -82,6 +88,7 @@
 - type: confusion
   words: [aréopage, aéroport]
   text: "Un *aréopage*, assemblée de gens savants, commence par *aréo-* ; *aéroport* commence par *aéro-*, « air »."
+  guide: lettres-inversees
 - type: confusion
   words: [argenté, argentin]
   text: "Un reflet est *argenté* ; un son clair est *argentin*."
@@ -91,30 +98,27 @@
 - type: confusion
   words: [attention, intention]
   text: "Une lettre est adressée *à l'attention de* quelqu'un ; une fête est donnée *à son intention*."
+  guide: a-l-attention
 - type: confusion
   words: [avènement, événement]
   text: "L'*avènement* est une arrivée au pouvoir ou un début ; l'*événement*, un fait marquant."
 - type: confusion
   words: [avérer, révéler]
   text: "*S'avérer* contient l'idée de vérité ; pour une chose fausse, la langue soignée préfère *se révéler*."
+  guide: s-averer
 - type: confusion
   words: [barbarisme, solécisme]
   text: "Le *barbarisme* déforme un mot ; le *solécisme* enfreint la syntaxe."
-- type: confusion
-  words: [bénéfique, bénévole]
-  text: "Ce qui est *bénéfique* fait du bien ; un travail *bénévole* n'est pas payé."
 - type: confusion
   words: [bibliographie, biographie]
   text: "Une *bibliographie* recense des ouvrages ; une *biographie* raconte une vie."
 - type: confusion
   words: [bimensuel, bimestriel]
   text: "Un *bimensuel* paraît deux fois par mois ; un *bimestriel*, tous les deux mois."
+  guide: bimensuel
 - type: confusion
   words: [blanchiment, blanchissage]
   text: "On parle du *blanchiment* d'un mur ou de l'argent, et du *blanchissage* du linge."
-- type: confusion
-  words: [broncher, brancher]
-  text: "*Broncher*, c'est réagir (*sans broncher*) ; *brancher*, raccorder."
 - type: confusion
   words: [calfater, calfeutrer]
   text: "On *calfate* la coque d'un bateau ; on *calfeutre* une fenêtre."
@@ -124,9 +128,6 @@
 - type: confusion
   words: [carnassier, carnivore]
   text: "Le *carnassier* se nourrit de proies ; le *carnivore* mange de la viande, parfois entre autres aliments."
-- type: confusion
-  words: [cécité, surdité]
-  text: "La *cécité* prive de la vue ; la *surdité*, de l'ouïe."
 - type: confusion
   words: [cessation, cession]
   text: "La *cessation* est un arrêt ; la *cession*, le transfert d'un bien."
@@ -142,18 +143,21 @@
 - type: confusion
   words: [collision, collusion]
   text: "Une *collision* est un choc ; une *collusion*, une entente secrète."
+  guide: collision-collusion
 - type: confusion
   words: [colorer, colorier]
   text: "Le soleil *colore* les joues ; un enfant *colorie* un dessin."
 - type: confusion
   words: [commémorer, célébrer]
-  text: "On *commémore* un évènement, dont on rappelle le souvenir ; on en *célèbre* l'anniversaire."
+  text: "On *commémore* un événement, dont on rappelle le souvenir ; on en *célèbre* l'anniversaire."
 - type: confusion
   words: [compréhensible, compréhensif]
   text: "Un texte *compréhensible* peut être compris ; une personne *compréhensive* comprend les autres."
+  guide: comprehensible
 - type: confusion
   words: [conjecture, conjoncture]
   text: "Une *conjecture* est une supposition (*se perdre en conjectures*) ; la *conjoncture*, une situation."
+  guide: conjecture-conjoncture
 - type: confusion
   words: [consommer, consumer]
   text: "On *consomme* un produit ; le feu *consume* une bûche."
@@ -178,9 +182,11 @@
 - type: confusion
   words: [décade, décennie]
   text: "Une *décade* dure dix jours ; une *décennie*, dix ans."
+  guide: decade-decennie
 - type: confusion
   words: [décerner, discerner]
   text: "On *décerne* un prix ; on *discerne* ce qu'on parvient à distinguer."
+  guide: decerner-discerner
 - type: confusion
   words: [décimer, exterminer]
   text: "*Décimer*, c'est faire périr un grand nombre ; *exterminer*, faire périr jusqu'au dernier."
@@ -229,18 +235,17 @@
 - type: confusion
   words: [désintéressement, désintérêt]
   text: "Le *désintéressement* est une générosité ; le *désintérêt*, une indifférence."
+  guide: desinteret
 - type: confusion
   words: [diagnostic, pronostic]
   text: "Le *diagnostic* identifie un mal ; le *pronostic* en prévoit l'évolution."
-- type: confusion
-  words: [digression, régression]
-  text: "Une *digression*, sans s après *di-*, s'écarte du sujet ; une *régression* est un recul."
+- type: other
+  words: [digression]
+  text: "On dit et l'on écrit *digression*, sans *s* après *di-* : *disgression* est un barbarisme."
 - type: confusion
   words: [dilemme, alternative]
   text: "Dans un *dilemme*, les deux issues sont fâcheuses ; une *alternative* est simplement un choix entre deux termes."
-- type: confusion
-  words: [disparition, disparité]
-  text: "La *disparition* est une absence soudaine ; la *disparité*, une inégalité."
+  guide: alternative
 - type: confusion
   words: [dissolu, dissous]
   text: "Une vie *dissolue* est déréglée ; un sucre ou un parlement est *dissous*."
@@ -257,11 +262,9 @@
   words: [éclaircir, éclairer]
   text: "On *éclaircit* une couleur ou un mystère ; on *éclaire* une pièce ou un lecteur."
 - type: confusion
-  words: [écharde, écharpe]
-  text: "Une *écharde* se plante sous la peau ; une *écharpe* entoure le cou."
-- type: confusion
   words: [effraction, infraction]
   text: "L'*effraction* brise une clôture ; l'*infraction* viole une règle."
+  guide: effraction-infraction
 - type: confusion
   words: [effusion, infusion]
   text: "Une *effusion* est un épanchement ; une *infusion*, une boisson."
@@ -275,29 +278,27 @@
   words: [élucider, éluder]
   text: "On *élucide* une énigme en l'expliquant ; on *élude* une question en l'évitant."
 - type: confusion
-  words: [élimer, éliminer]
-  text: "Le frottement *élime* un tissu ; on *élimine* ce qu'on écarte."
-- type: confusion
   words: [émerger, immerger]
   text: "*Émerger*, c'est sortir de l'eau ; *immerger*, y plonger."
 - type: confusion
   words: [émigrer, immigrer]
   text: "On *émigre* en quittant son pays ; on *immigre* en s'installant dans un autre."
+  guide: emigrer-immigrer
 - type: confusion
   words: [éminent, imminent]
   text: "*Éminent* qualifie ce qui est remarquable ; *imminent*, ce qui va se produire très bientôt."
+  guide: eminent-imminent
 - type: confusion
   words: [empathie, sympathie]
   text: "L'*empathie* fait comprendre ce que ressent autrui ; la *sympathie* est un penchant pour lui."
 - type: confusion
   words: [emporter, apporter]
   text: "On *emporte* une chose en partant ; on l'*apporte* en arrivant."
-- type: confusion
-  words: [empreinte, emprise]
-  text: "L'*empreinte* est une trace ; l'*emprise*, une domination."
+  guide: amener-apporter
 - type: confusion
   words: [enduire, induire]
   text: "On *enduit* un mur de plâtre ; on *induit* quelqu'un en erreur."
+  guide: induire-enduire
 - type: confusion
   words: [enfantin, infantile]
   text: "*Enfantin* se dit de ce qui est propre à l'enfant ou très facile ; *infantile* est médical ou péjoratif."
@@ -316,15 +317,14 @@
 - type: confusion
   words: [éruption, irruption]
   text: "Un volcan entre en *éruption* ; un intrus fait *irruption*."
+  guide: eruption-irruption
 - type: confusion
   words: [esquisser, esquiver]
   text: "On *esquisse* un dessin ou un sourire ; on *esquive* un coup."
 - type: confusion
   words: [évoquer, invoquer]
   text: "*Évoquer*, c'est rappeler ou mentionner ; *invoquer*, appeler à l'aide ou donner pour argument."
-- type: confusion
-  words: [évasion, invasion]
-  text: "L'*évasion* fait sortir ; l'*invasion* fait entrer en force."
+  guide: evoquer-invoquer
 - type: confusion
   words: [exalter, exulter]
   text: "On *exalte* un héros en le glorifiant ; on *exulte* de joie."
@@ -350,14 +350,8 @@
   words: [exprès, expressément]
   text: "*Exprès* signifie « à dessein » ; *expressément*, « en termes formels »."
 - type: confusion
-  words: [extraire, extirper]
-  text: "On *extrait* du minerai ou un passage ; on *extirpe* avec effort, jusqu'à la racine."
-- type: confusion
   words: [fastidieux, fastueux]
   text: "Un travail *fastidieux* ennuie ; un décor *fastueux* étale son luxe."
-- type: confusion
-  words: [fiction, friction]
-  text: "Une *fiction* est une invention ; une *friction*, un frottement ou un désaccord."
 - type: confusion
   words: [flagrance, fragrance]
   text: "La *flagrance* est l'évidence d'un délit ; une *fragrance*, un parfum."
@@ -374,9 +368,6 @@
   words: [fortuné, chanceux]
   text: "*Fortuné* a d'abord signifié « favorisé par le sort » ; il veut dire aujourd'hui « riche », et *chanceux* a pris l'autre sens."
 - type: confusion
-  words: [fourchu, fourbu]
-  text: "Un pied *fourchu* est fendu ; un marcheur *fourbu* est épuisé."
-- type: confusion
   words: [fractionner, fracturer]
   text: "On *fractionne* en divisant ; on *fracture* en brisant."
 - type: confusion
@@ -384,16 +375,13 @@
   text: "La *froidure* est celle de l'hiver ; la *froideur*, celle d'un accueil."
 - type: confusion
   words: [fruste, frustré]
-  text: "Un homme *fruste*, sans r final, manque de finesse ; un homme *frustré* est privé de ce qu'il attendait."
+  text: "Un homme *fruste*, sans *r* après le *t*, manque de finesse ; un homme *frustré* est privé de ce qu'il attendait."
 - type: confusion
   words: [funèbre, funéraire, funeste]
   text: "*Funèbre* évoque les obsèques et la tristesse ; *funéraire*, la sépulture ; *funeste* annonce le malheur."
-- type: confusion
-  words: [gageure, gage]
-  text: "Une *gageure*, prononcée *gajure*, est un défi ; un *gage*, une garantie."
-- type: confusion
-  words: [gastrique, gastronomique]
-  text: "*Gastrique* concerne l'estomac ; *gastronomique*, la bonne cuisine."
+- type: other
+  words: [gageure]
+  text: "*Gageure* rime avec *injure* : le *e* ne sert qu'à adoucir le *g*. Les rectifications de 1990 admettent *gageüre*."
 - type: confusion
   words: [gourmand, gourmet]
   text: "Le *gourmand* aime manger beaucoup ; le *gourmet* sait apprécier."
@@ -406,6 +394,7 @@
 - type: confusion
   words: [grâce, cause]
   text: "*Grâce à* annonce un effet heureux ; *à cause de*, un effet fâcheux ou neutre."
+  guide: grace-a
 - type: confusion
   words: [habileté, habilité]
   text: "L'*habileté* est l'adresse ; une personne *habilitée* est autorisée à agir."
@@ -461,17 +450,16 @@
   words: [inapte, inepte]
   text: "On est *inapte* à une tâche ; un propos *inepte* est stupide."
 - type: confusion
-  words: [incarné, incarnat]
-  text: "Un ongle est *incarné* ; l'*incarnat* est un rouge clair."
-- type: confusion
   words: [inclinaison, inclination]
   text: "L'*inclinaison* est une pente ; l'*inclination*, un penchant, ou un salut de la tête."
+  guide: inclinaison-inclination
 - type: confusion
   words: [inculper, inculquer]
   text: "On *inculpe* un suspect ; on *inculque* des principes."
-- type: confusion
-  words: [indemne, indemnité]
-  text: "*Indemne*, « sans dommage », et *indemnité* s'écrivent avec *mn*, contrairement à *dilemme*."
+- type: other
+  words: [indemne, dilemme]
+  text: "*Indemne* s'écrit avec *mn*, comme *indemnité* ; *dilemme* prend deux *m*."
+  guide: lettres-inversees
 - type: confusion
   words: [indigent, indulgent]
   text: "L'*indigent* manque de tout ; l'*indulgent* pardonne aisément."
@@ -521,20 +509,16 @@
   words: [interpeller, interpoler]
   text: "On *interpelle* une personne ; on *interpole* un passage ou une valeur en l'insérant."
 - type: confusion
-  words: [inventer, inventorier]
-  text: "*Inventer*, c'est créer ; *inventorier*, dresser la liste."
-- type: confusion
-  words: [irisé, hérissé]
-  text: "Un verre *irisé* a les reflets de l'arc-en-ciel ; un poil *hérissé* se dresse."
-- type: confusion
   words: [islamique, islamiste]
   text: "*Islamique* se rapporte à l'islam ; *islamiste*, à un courant politique qui s'en réclame."
 - type: confusion
   words: [isolation, isolement]
   text: "L'*isolation* protège du froid ou du bruit ; l'*isolement* est une solitude."
+  guide: isolation-isolement
 - type: confusion
   words: [jadis, naguère]
   text: "*Jadis* renvoie à un passé lointain ; *naguère*, à un passé récent."
+  guide: jadis-naguere
 - type: confusion
   words: [judiciaire, juridique]
   text: "*Judiciaire* concerne les tribunaux ; *juridique*, le droit en général."
@@ -569,14 +553,12 @@
   words: [littéraire, littéral]
   text: "*Littéraire* se rapporte à la littérature ; *littéral* signifie « pris à la lettre »."
 - type: confusion
-  words: [location, locution]
-  text: "Une *location* est un bail ; une *locution*, un groupe de mots figé."
-- type: confusion
   words: [longueur, langueur]
   text: "La *longueur* est une dimension ; la *langueur*, un abattement rêveur."
 - type: confusion
   words: [luxuriant, luxueux, luxurieux]
   text: "Une végétation est *luxuriante*, un hôtel *luxueux* ; *luxurieux* se rapporte à la débauche."
+  guide: luxuriant-luxueux
 - type: confusion
   words: [machination, machinerie]
   text: "Une *machination* est un complot ; une *machinerie*, un ensemble de machines."
@@ -620,9 +602,6 @@
   words: [moral, morale]
   text: "Le *moral* est un état d'esprit ; la *morale*, un ensemble de règles de conduite."
 - type: confusion
-  words: [mortifier, momifier]
-  text: "*Mortifier*, c'est humilier ; *momifier*, conserver un corps en le desséchant."
-- type: confusion
   words: [mystifier, mythifier]
   text: "*Mystifier*, c'est duper ; *mythifier*, élever au rang de mythe."
 - type: confusion
@@ -640,6 +619,7 @@
 - type: confusion
   words: [notable, notoire]
   text: "Un progrès *notable* mérite d'être noté ; un fait *notoire* est connu de tous."
+  guide: notable-notoire
 - type: confusion
   words: [nourricier, nutritif]
   text: "La terre est *nourricière* ; un aliment est *nutritif*."
@@ -664,12 +644,14 @@
 - type: confusion
   words: [original, originel, originaire]
   text: "*Original* signifie « neuf » ou « singulier » ; *originel*, « qui remonte à l'origine » ; on est *originaire* d'un lieu."
+  guide: original-originel
 - type: confusion
   words: [ostensible, ostentatoire]
   text: "Un geste *ostensible* est fait pour être vu ; un luxe *ostentatoire* s'étale avec vanité."
 - type: confusion
   words: [ouvrable, ouvré]
   text: "Un jour *ouvrable* peut légalement être travaillé ; un jour *ouvré* l'est effectivement."
+  guide: ouvrable-ouvre
 - type: confusion
   words: [pacifique, pacifiste]
   text: "Un peuple *pacifique* aime la paix ; un *pacifiste* milite contre toute guerre."
@@ -679,12 +661,14 @@
 - type: confusion
   words: [partial, partiel]
   text: "Un arbitre *partial* prend parti ; un résultat *partiel* est incomplet."
+  guide: partial-partiel
 - type: confusion
   words: [passager, passant]
   text: "Un malaise *passager* dure peu ; une rue *passante* est fréquentée, même si l'usage dit aussi *passagère*."
-- type: confusion
-  words: [pécuniaire, pécule]
-  text: "L'adjectif est *pécuniaire* aux deux genres (*des soucis pécuniaires*) ; un *pécule* est une petite épargne."
+- type: other
+  words: [pécuniaire]
+  text: "L'adjectif est *pécuniaire* aux deux genres : *des soucis pécuniaires*. *Pécunier* est un barbarisme."
+  guide: pecuniaire
 - type: confusion
   words: [pédagogique, pédagogue]
   text: "Une méthode est *pédagogique* ; une personne est *pédagogue*."
@@ -694,12 +678,10 @@
 - type: confusion
   words: [perpétrer, perpétuer]
   text: "On *perpètre* un crime ; on *perpétue* une tradition."
+  guide: perpetrer-perpetuer
 - type: confusion
   words: [personnaliser, personnifier]
   text: "*Personnaliser*, c'est adapter à quelqu'un ; *personnifier*, représenter sous des traits humains."
-- type: confusion
-  words: [perspicace, persuasif]
-  text: "Le *perspicace* devine juste ; le *persuasif* sait convaincre."
 - type: confusion
   words: [pétrolier, pétrolifère]
   text: "L'industrie est *pétrolière* ; un terrain *pétrolifère* contient du pétrole."
@@ -707,14 +689,8 @@
   words: [plier, ployer]
   text: "On *plie* une feuille en la rabattant ; une branche *ploie* en se courbant."
 - type: confusion
-  words: [portion, potion]
-  text: "Une *portion* est une part ; une *potion*, un remède à boire."
-- type: confusion
   words: [postérité, prospérité]
   text: "La *postérité* désigne les générations à venir ; la *prospérité*, la réussite matérielle."
-- type: confusion
-  words: [précaire, précoce]
-  text: "Une situation *précaire* est fragile ; un enfant *précoce* est en avance."
 - type: confusion
   words: [prédiction, prédication]
   text: "Une *prédiction* annonce l'avenir ; une *prédication* est un sermon."
@@ -733,6 +709,7 @@
 - type: confusion
   words: [prescrire, proscrire]
   text: "*Prescrire*, c'est ordonner ; *proscrire*, interdire."
+  guide: prescrire-proscrire
 - type: confusion
   words: [prévision, provision]
   text: "Une *prévision* anticipe ; une *provision* met en réserve."
@@ -742,6 +719,7 @@
 - type: confusion
   words: [prodige, prodigue]
   text: "Un enfant *prodige* a des dons extraordinaires ; un enfant *prodigue* dépense tout."
+  guide: prodige-prodigue
 - type: confusion
   words: [proférer, professer]
   text: "On *profère* des menaces ; on *professe* une opinion."
@@ -751,6 +729,7 @@
 - type: confusion
   words: [prolongation, prolongement]
   text: "La *prolongation* allonge dans le temps ; le *prolongement*, dans l'espace."
+  guide: prolongation
 - type: confusion
   words: [promiscuité, proximité]
   text: "La *promiscuité* est un voisinage gênant ; la *proximité*, une faible distance."
@@ -766,9 +745,7 @@
 - type: confusion
   words: [rabattre, rebattre]
   text: "On *rabat* un col ou un prix ; on *rebat* les oreilles de quelqu'un."
-- type: confusion
-  words: [raccourcir, rapetisser]
-  text: "On *raccourcit* en longueur ou en durée ; on *rapetisse* en taille."
+  guide: rebattre-oreilles
 - type: confusion
   words: [radiation, irradiation]
   text: "Une *radiation* est un rayonnement, ou le retrait d'une liste ; l'*irradiation*, l'exposition à ce rayonnement."
@@ -778,15 +755,14 @@
 - type: confusion
   words: [rappeler, souvenir]
   text: "On *se rappelle* une chose, sans *de* ; on *se souvient* d'une chose."
+  guide: se-rappeler
 - type: confusion
   words: [rationner, rationaliser]
   text: "*Rationner*, c'est limiter les quantités ; *rationaliser*, organiser plus efficacement."
 - type: confusion
   words: [recouvrer, recouvrir]
   text: "On *recouvre* la santé ou une créance (*il a recouvré*) ; on *recouvre* un livre (*il a recouvert*)."
-- type: confusion
-  words: [récrier, récrire]
-  text: "*Se récrier*, c'est protester ; *récrire*, écrire de nouveau."
+  guide: recouvrer-recouvrir
 - type: confusion
   words: [récréer, recréer]
   text: "*Récréer*, c'est divertir ; *recréer*, créer de nouveau."
@@ -815,14 +791,8 @@
   words: [respectable, respectueux, respectif]
   text: "On mérite le respect si l'on est *respectable*, on en témoigne si l'on est *respectueux* ; *respectif* signifie « propre à chacun »."
 - type: confusion
-  words: [rétracter, retracer]
-  text: "*Se rétracter*, c'est revenir sur ses dires ; *retracer*, raconter."
-- type: confusion
   words: [révolu, résolu]
   text: "Un temps *révolu* est achevé ; un homme *résolu* est décidé."
-- type: confusion
-  words: [rigoureux, vigoureux]
-  text: "Un hiver ou un calcul est *rigoureux* ; un bras *vigoureux* est fort."
 - type: confusion
   words: [risquer, chance]
   text: "On *risque* un ennui ; pour une issue heureuse, la langue soignée dit *avoir des chances de*."
@@ -832,6 +802,7 @@
 - type: confusion
   words: [sabler, sabrer]
   text: "*Sabler* le champagne, c'est en boire pour fêter ; le *sabrer*, c'est ouvrir la bouteille d'un coup de lame."
+  guide: sabler-champagne
 - type: confusion
   words: [salubre, salutaire]
   text: "Un logement *salubre* est sain ; un avertissement *salutaire* fait du bien."
@@ -844,6 +815,7 @@
 - type: confusion
   words: [second, deuxième]
   text: "Les deux sont corrects ; certains réservent *second* à une série qui s'arrête à deux, sans que ce soit une règle."
+  guide: second-deuxieme
 - type: confusion
   words: [séculaire, séculier]
   text: "Un chêne *séculaire* a des siècles ; le clergé *séculier* vit dans le monde."
@@ -868,6 +840,7 @@
 - type: confusion
   words: [soi-disant, prétendu]
   text: "*Soi-disant* convient à qui se dit tel ; pour une chose, la langue soignée préfère *prétendu*."
+  guide: soi-disant
 - type: confusion
   words: [solidaire, solitaire]
   text: "On est *solidaire* des autres ; le *solitaire* vit seul."
@@ -875,14 +848,8 @@
   words: [somptuaire, somptueux]
   text: "Une loi *somptuaire* limitait les dépenses de luxe ; un palais *somptueux* est magnifique."
 - type: confusion
-  words: [souscrire, soustraire]
-  text: "On *souscrit* un contrat ; on *soustrait* un nombre."
-- type: confusion
   words: [spacieux, spécieux]
   text: "Un logement *spacieux* est vaste ; un argument *spécieux* est trompeur."
-- type: confusion
-  words: [stade, stage]
-  text: "Un *stade* est une étape ou un terrain ; un *stage*, une période de formation."
 - type: confusion
   words: [stalactite, stalagmite]
   text: "La *stalactite* tombe de la voûte ; la *stalagmite* monte du sol."
@@ -926,17 +893,15 @@
   words: [vacance, vacation]
   text: "La *vacance* est l'état d'un poste inoccupé ; une *vacation*, un temps de travail rémunéré à part."
 - type: confusion
-  words: [valeureux, valable]
-  text: "Un soldat *valeureux* est brave ; un billet ou un argument *valable* est recevable."
-- type: confusion
   words: [vénéneux, venimeux]
   text: "Un champignon est *vénéneux* ; un serpent, *venimeux*."
+  guide: veneneux-venimeux
 - type: confusion
   words: [véracité, voracité]
   text: "La *véracité* est la conformité au vrai ; la *voracité*, l'avidité."
 - type: confusion
   words: [verbal, oral]
-  text: "Un accord *verbal* n'est pas écrit ; une épreuve *orale* se passe de vive voix."
+  text: "Les deux adjectifs s'opposent à *écrit*. *Verbal* se dit surtout d'un engagement (*un accord verbal*) ; *oral*, d'une épreuve ou d'une tradition."
 - type: confusion
   words: [viable, vivable]
   text: "Un projet *viable* peut durer ; un lieu *vivable* est supportable."
@@ -947,11 +912,9 @@
   words: [vigile, vigie]
   text: "Le *vigile* garde des locaux ; la *vigie* guette depuis un navire."
 - type: confusion
-  words: [vocation, vacation]
-  text: "La *vocation* est un appel intérieur ; la *vacation*, une séance de travail payée."
-- type: confusion
   words: [an, année]
   text: "*An* compte les durées et les âges ; *année* envisage la période dans son contenu et accepte les adjectifs."
+  guide: an-annee
 - type: confusion
   words: [apogée, périgée]
   text: "L'*apogée* est le point d'une orbite le plus éloigné de la Terre ; le *périgée*, le plus proche. Tous deux sont masculins."
@@ -970,6 +933,7 @@
 - type: confusion
   words: [chiffre, nombre]
   text: "Les *chiffres* sont les dix signes avec lesquels on écrit les *nombres*."
+  guide: chiffre-nombre
 - type: confusion
   words: [créancier, débiteur]
   text: "Le *créancier* attend un paiement ; le *débiteur* le doit."
@@ -1009,6 +973,7 @@
 - type: confusion
   words: [sigle, acronyme]
   text: "Un *sigle* s'épelle ; un *acronyme* se prononce comme un mot."
+  guide: acronymes
 - type: confusion
   words: [homonyme, paronyme]
   text: "Des *homonymes* se prononcent de même ; des *paronymes* se ressemblent seulement."
@@ -1023,28 +988,26 @@
   text: "On *apprend* une chose, ou on l'*apprend* à quelqu'un ; *enseigner* ne se dit que de celui qui transmet."
 - type: confusion
   words: [emprunter, prêter]
-  text: "On *emprunte* à celui qui *prête*."
+  text: "*Emprunter*, c'est recevoir pour un temps (*je lui emprunte son vélo*) ; *prêter*, c'est confier pour un temps (*il me prête son vélo*)."
 - type: confusion
   words: [meilleur, mieux]
   text: "*Meilleur* est le comparatif de *bon* ; *mieux*, celui de *bien*."
+  guide: mieux-pire-pis
 - type: confusion
   words: [pire, pis]
   text: "*Pire* signifie « plus mauvais » ; *pis*, « plus mal », survit dans *tant pis* et *de mal en pis*."
+  guide: mieux-pire-pis
 - type: confusion
   words: [voici, voilà]
   text: "Dans la langue soignée, *voici* annonce ce qui suit et *voilà* reprend ce qui précède."
+  guide: voici-voila
 - type: confusion
   words: [inclus, exclu]
   text: "*Inclus* prend un s (*incluse*) ; *exclu* n'en prend pas (*exclue*)."
-- type: confusion
-  words: [antidote, anecdote]
-  text: "Un *antidote* combat un poison ; une *anecdote* est un petit récit."
+  guide: verbes-ure
 - type: confusion
   words: [aphone, atone]
   text: "On est *aphone* quand on n'a plus de voix ; un regard *atone* est sans vie."
-- type: confusion
-  words: [astreindre, étreindre]
-  text: "*Astreindre*, c'est obliger ; *étreindre*, serrer dans ses bras."
 - type: confusion
   words: [atterrer, atterrir]
   text: "Une nouvelle *atterre* ; un avion *atterrit*."
@@ -1066,9 +1029,6 @@
 - type: confusion
   words: [contagion, contamination]
   text: "La *contagion* transmet une maladie d'un être à l'autre ; la *contamination* souille aussi une eau ou un sol."
-- type: confusion
-  words: [décompte, mécompte]
-  text: "Un *décompte* détaille une somme ; un *mécompte* est une déception."
 - type: confusion
   words: [déduction, réduction]
   text: "Une *déduction* retranche une somme d'une autre ; une *réduction* diminue un prix ou une taille."
@@ -1102,9 +1062,6 @@
 - type: confusion
   words: [incessamment, incessant]
   text: "*Incessamment* signifie aujourd'hui « très bientôt » ; *incessant*, « qui ne cesse pas »."
-- type: confusion
-  words: [moratoire, mortuaire]
-  text: "Un *moratoire* suspend une obligation ; *mortuaire* se rapporte aux morts."
 - type: confusion
   words: [peindre, peigner]
   text: "*Il peignait* appartient aux deux verbes : à *peindre* s'il s'agit de couleurs, à *peigner* s'il s'agit de cheveux."

@@ -10,9 +10,11 @@
 - type: falseFriend
   words: [actuel]
   text: "L'anglais *actual* signifie « réel » ; *actuel* veut dire « présent »."
+  guide: eventuellement
 - type: falseFriend
   words: [actuellement]
   text: "L'anglais *actually* signifie « en fait » ; *actuellement*, « en ce moment »."
+  guide: eventuellement
 - type: falseFriend
   words: [affluent]
   text: "L'anglais *affluent* signifie « riche » ; un *affluent* est un cours d'eau qui en rejoint un autre."
@@ -42,7 +44,7 @@
   text: "L'anglais *argument* désigne aussi une dispute ; un *argument* n'est qu'une raison avancée."
 - type: falseFriend
   words: [assister]
-  text: "L'anglais *assist* signifie seulement « aider » ; *assister à*, c'est être présent (*attend*)."
+  text: "L'anglais *assist* signifie « aider », comme *assister quelqu'un* ; mais *assister à*, c'est être présent (*attend*)."
 - type: falseFriend
   words: [attendre]
   text: "L'anglais *attend* signifie « assister à » ; *attendre* se dit *wait*."
@@ -79,9 +81,6 @@
 - type: falseFriend
   words: [bond]
   text: "L'anglais *bond* désigne un lien ou une obligation financière ; un *bond* est un saut."
-- type: falseFriend
-  words: [bras]
-  text: "L'anglais *bra* désigne un soutien-gorge ; le *bras* se dit *arm*."
 - type: falseFriend
   words: [bribe]
   text: "L'anglais *bribe* désigne un pot-de-vin ; une *bribe* est un fragment."
@@ -166,9 +165,11 @@
 - type: falseFriend
   words: [conséquent]
   text: "L'anglais *consequent* signifie « qui résulte » ; *conséquent* veut dire « logique avec soi-même »."
+  guide: consequent
 - type: falseFriend
   words: [consistant]
   text: "L'anglais *consistent* signifie « cohérent, constant » ; un repas *consistant* est nourrissant."
+  guide: versatile
 - type: falseFriend
   words: [costume]
   text: "L'anglais *costume* désigne surtout un déguisement ; un *costume* de ville se dit *suit*."
@@ -199,18 +200,13 @@
 - type: falseFriend
   words: [délai]
   text: "L'anglais *delay* désigne un retard ; un *délai* est un temps accordé."
+  guide: delai
 - type: falseFriend
   words: [délivrer]
   text: "L'anglais *deliver* signifie « livrer » ; *délivrer*, c'est libérer, ou remettre un document."
 - type: falseFriend
   words: [demander]
   text: "L'anglais *demand* signifie « exiger » ; *demander* se dit *ask*."
-- type: falseFriend
-  words: [dérangé]
-  text: "L'anglais *deranged* signifie « dément » ; être *dérangé*, c'est le plus souvent être gêné dans son occupation."
-- type: falseFriend
-  words: [dire]
-  text: "L'adjectif anglais *dire* signifie « terrible » ; il n'a aucun rapport avec le verbe *dire*."
 - type: falseFriend
   words: [disgrâce]
   text: "L'anglais *disgrace* désigne la honte ; la *disgrâce* est la perte d'une faveur."
@@ -241,9 +237,11 @@
 - type: falseFriend
   words: [éventuel]
   text: "L'anglais *eventual* signifie « final » ; *éventuel* veut dire « possible »."
+  guide: eventuellement
 - type: falseFriend
   words: [éventuellement]
   text: "L'anglais *eventually* signifie « finalement » ; *éventuellement*, « le cas échéant »."
+  guide: eventuellement
 - type: falseFriend
   words: [évidence]
   text: "L'anglais *evidence* désigne des preuves ; une *évidence* n'en a pas besoin."
@@ -255,7 +253,7 @@
   text: "L'anglais *exhibition* désigne une exposition ; une *exhibition* est une démonstration ou un étalage."
 - type: falseFriend
   words: [expérimenter]
-  text: "L'anglais *experiment* signifie seulement « faire des essais » ; un homme *expérimenté* est *experienced*."
+  text: "L'anglais *experiment* signifie « faire des essais » ; *expérimenter* veut aussi dire « éprouver », et *expérimenté* se dit *experienced*."
 - type: falseFriend
   words: [exténuer]
   text: "L'anglais *extenuate* signifie « atténuer » ; *exténuer*, c'est épuiser."
@@ -348,7 +346,7 @@
   text: "L'anglais *licence* désigne tout permis ; la *licence* est aussi un diplôme universitaire."
 - type: falseFriend
   words: [location]
-  text: "L'anglais *location* désigne un emplacement ; une *location* est un bail."
+  text: "L'anglais *location* désigne un emplacement ; la *location* est le fait de louer (*rental*)."
 - type: falseFriend
   words: [lunatique]
   text: "L'anglais *lunatic* signifie « fou » ; une personne *lunatique* est d'humeur changeante."

@@ -4,6 +4,7 @@
 - type: homonym
   words: [acquis, acquit]
   text: "On tient une chose pour *acquise* (du verbe *acquérir*), mais on agit *par acquit de conscience* (du verbe *acquitter*)."
+  guide: acquis-acquit
 - type: homonym
   words: [aine, haine]
   text: "L'*aine* est le pli entre la cuisse et le ventre ; la *haine*, avec un h aspiré, est une aversion violente."
@@ -61,6 +62,7 @@
 - type: homonym
   words: [balade, ballade]
   text: "La *balade* est une promenade ; la *ballade*, avec deux l, un poème ou une chanson."
+  guide: balade-ballade
 - type: homonym
   words: [balai, ballet]
   text: "Le *balai* sert au ménage ; le *ballet* est un spectacle de danse."
@@ -109,6 +111,7 @@
 - type: homonym
   words: [ça, çà, sa]
   text: "*Ça* remplace *cela* ; *çà* ne vit plus que dans *çà et là* ; *sa* est un possessif."
+  guide: ca-sa
 - type: homonym
   words: [cadran, quadrant]
   text: "Le *cadran* porte les heures ; le *quadrant* est un quart de cercle."
@@ -121,6 +124,7 @@
 - type: homonym
   words: [camp, quand, quant]
   text: "On dresse un *camp* ; *quand* marque le temps ; *quant* ne s'emploie que devant *à*, *au* ou *aux*."
+  guide: quand-quant
 - type: homonym
   words: [cane, canne]
   text: "La *cane* est la femelle du canard ; la *canne* aide à marcher ou donne le sucre."
@@ -139,6 +143,7 @@
 - type: homonym
   words: [ce, se]
   text: "*Ce* montre (*ce livre*, *ce qui brille*) ; *se* accompagne un verbe pronominal et devient *me* à la première personne."
+  guide: ce-se
 - type: homonym
   words: [céans, séant]
   text: "*Céans* signifie « ici » (*le maître de céans*) ; on se dresse *sur son séant*."
@@ -160,6 +165,7 @@
 - type: homonym
   words: [censé, sensé]
   text: "Être *censé* faire une chose, c'est être supposé la faire ; une personne *sensée* a du bon sens."
+  guide: cense-sense
 - type: homonym
   words: [cent, sang, sans]
   text: "*Cent* est un nombre ; le *sang* coule dans les veines ; *sans* marque l'absence."
@@ -172,6 +178,7 @@
 - type: homonym
   words: [cession, session]
   text: "La *cession* est l'action de céder un bien ; la *session*, une période de séances ou d'examens."
+  guide: session-cession
 - type: homonym
   words: [chaîne, chêne]
   text: "La *chaîne* est faite de maillons ; le *chêne* donne des glands."
@@ -188,9 +195,6 @@
   words: [chaud, chaux, show]
   text: "*Chaud* s'oppose à *froid* ; la *chaux* blanchit les murs ; un *show* est un spectacle."
 - type: homonym
-  words: [chaumer, chômer]
-  text: "*Chaumer*, c'est arracher le chaume ; *chômer*, ne pas travailler."
-- type: homonym
   words: [chemineau, cheminot]
   text: "Le *chemineau* était un vagabond des chemins ; le *cheminot* travaille au chemin de fer."
 - type: homonym
@@ -199,9 +203,6 @@
 - type: homonym
   words: [choper, chopper]
   text: "*Choper*, familier, signifie « attraper » ; *chopper*, littéraire, « trébucher »."
-- type: homonym
-  words: [cil, scille]
-  text: "Le *cil* borde la paupière ; la *scille* est une plante à bulbe."
 - type: homonym
   words: [cire, sire]
   text: "La *cire* vient des abeilles ; *sire* est un titre, d'où *un triste sire*."
@@ -220,9 +221,11 @@
 - type: homonym
   words: [comte, compte, conte]
   text: "Le *comte* est un noble, le *compte* un calcul et le *conte* un récit. On s'en tire *à bon compte*."
+  guide: compte-conte
 - type: homonym
   words: [compter, conter]
   text: "*Compter*, c'est dénombrer ; *conter*, raconter. On ne s'en laisse pas *conter*."
+  guide: compte-conte
 - type: homonym
   words: [comptant, content]
   text: "On paie *comptant* et l'on prend pour argent *comptant* ; on est *content* quand on est satisfait."
@@ -235,18 +238,17 @@
 - type: homonym
   words: [cote, côte, cotte]
   text: "La *cote* est une valeur (*avoir la cote*) ; la *côte*, un os, une pente ou un rivage ; la *cotte*, une tunique."
+  guide: circonflexe-distinctif
 - type: homonym
   words: [cou, coup, coût]
   text: "Le *cou* porte la tête ; un *coup* est un choc ; le *coût*, un prix."
 - type: homonym
   words: [cour, cours, court]
   text: "On joue dans la *cour*, on suit un *cours* et l'on dispute un match sur un *court*. On donne libre *cours* à sa joie."
+  guide: cour-cours
 - type: homonym
   words: [crack, krach]
   text: "Un *crack* est un champion ; un *krach*, un effondrement de la Bourse."
-- type: homonym
-  words: [craie, crêt]
-  text: "La *craie* sert à écrire ; un *crêt* est un escarpement du Jura."
 - type: homonym
   words: [crème, chrême]
   text: "La *crème* vient du lait ; le saint *chrême* est une huile consacrée."
@@ -292,12 +294,14 @@
 - type: homonym
   words: [dessein, dessin]
   text: "Un *dessein* est un projet (*à dessein*) ; un *dessin*, une représentation au trait."
+  guide: dessin-dessein
 - type: homonym
   words: [détoner, détonner]
   text: "Un explosif *détone* ; une couleur ou une voix *détonne* quand elle sort du ton."
 - type: homonym
   words: [différend, différent]
   text: "Un *différend* est un désaccord ; *différent* est l'adjectif."
+  guide: different-differend
 - type: homonym
   words: [do, dos]
   text: "*Do* est une note ; le *dos*, l'arrière du corps."
@@ -305,23 +309,18 @@
   words: [doigt, doit]
   text: "Le *doigt* termine la main ; le *doit*, en comptabilité, s'oppose à l'avoir."
 - type: homonym
-  words: [don, dont, donc]
-  text: "Un *don* est un cadeau ; *dont* remplace un complément en *de* ; *donc* annonce une conclusion."
+  words: [don, dont]
+  text: "Un *don* est un cadeau ou un talent ; *dont* est un pronom relatif, qui remplace un complément introduit par *de*."
 - type: homonym
   words: [du, dû]
   text: "*Du* est un article ; *dû*, participe de *devoir*, ne prend l'accent qu'au masculin singulier."
+  guide: du-du
 - type: homonym
   words: [eau, haut, os]
   text: "On boit de l'*eau*, on monte en *haut* et l'on ronge des *os*, dont le s ne se prononce qu'au singulier."
 - type: homonym
   words: [écho, écot]
   text: "L'*écho* répète un son ; payer son *écot*, c'est payer sa part."
-- type: homonym
-  words: [éclair, éclaire]
-  text: "Un *éclair* zèbre le ciel ; l'*éclaire* est un nom populaire de la chélidoine."
-- type: homonym
-  words: [effort, éphore]
-  text: "Un *effort* mobilise les forces ; les *éphores* étaient des magistrats de Sparte."
 - type: homonym
   words: [empreint, emprunt]
   text: "Un visage est *empreint* de tristesse ; un *emprunt* se rembourse."
@@ -331,12 +330,7 @@
 - type: homonym
   words: [envi, envie]
   text: "*À l'envi* signifie « à qui mieux mieux » ; l'*envie* est un désir ou une jalousie."
-- type: homonym
-  words: [épais, épée]
-  text: "*Épais* s'oppose à *mince* ; l'*épée* est une arme. Les deux mots se confondent là où è et é ne se distinguent plus."
-- type: homonym
-  words: [épars, épart]
-  text: "Des cheveux *épars* sont en désordre ; un *épart* est une traverse de bois."
+  guide: a-l-envi
 - type: homonym
   words: [étain, éteint]
   text: "L'*étain* est un métal ; un feu *éteint* ne brûle plus."
@@ -350,9 +344,6 @@
   words: [exaucer, exhausser]
   text: "On *exauce* un vœu ; on *exhausse* un mur en le rendant plus haut."
 - type: homonym
-  words: [face, fasce]
-  text: "La *face* est le visage ; la *fasce*, une bande horizontale du blason."
-- type: homonym
   words: [faim, fin, feint]
   text: "On a *faim*, on arrive à la *fin*, on montre un chagrin *feint*. Un lecteur déçu reste *sur sa faim*."
 - type: homonym
@@ -360,16 +351,13 @@
   text: "*Faire* est le verbe ; le *fer*, un métal. On croise *le fer*."
 - type: homonym
   words: [fait, faix]
-  text: "Un *fait* est un évènement ; un *faix*, un fardeau (*ployer sous le faix*)."
+  text: "Un *fait* est un événement ; un *faix*, un fardeau (*ployer sous le faix*)."
 - type: homonym
   words: [faîte, fête]
   text: "Le *faîte* est le sommet ; la *fête*, une réjouissance."
 - type: homonym
   words: [fard, phare, far]
   text: "Le *fard* colore le visage ; le *phare* guide les navires ; le *far* est un flan breton."
-- type: homonym
-  words: [fausset, fossé]
-  text: "Une voix de *fausset* est très aiguë ; un *fossé* borde la route."
 - type: homonym
   words: [fil, file]
   text: "Le *fil* sert à coudre ; la *file* est une suite de personnes. On passe un coup de *fil*, on attend en *file*."
@@ -388,9 +376,11 @@
 - type: homonym
   words: [foi, foie, fois]
   text: "On a la *foi*, on a mal au *foie*, on recommence une *fois*."
+  guide: foi-fois
 - type: homonym
   words: [fond, fonds, fonts]
   text: "Le *fond* est la partie basse ; un *fonds*, un capital ou un commerce ; les *fonts* servent au baptême."
+  guide: fond-fonds
 - type: homonym
   words: [for, fors, fort]
   text: "On juge en son *for* intérieur ; *fors* signifiait « sauf » ; *fort* qualifie la vigueur."
@@ -398,17 +388,11 @@
   words: [foret, forêt]
   text: "Un *foret* perce des trous ; une *forêt* est couverte d'arbres."
 - type: homonym
-  words: [fourni, fournil]
-  text: "Une barbe *fournie* est épaisse ; le *fournil* abrite le four du boulanger, et son l peut rester muet."
-- type: homonym
   words: [frai, frais, fret]
   text: "Le *frai* est la ponte des poissons ; les *frais* sont des dépenses ; le *fret* est une cargaison, dont le t s'entend souvent."
 - type: homonym
-  words: [fumé, fumet]
-  text: "Un jambon *fumé* a été exposé à la fumée ; le *fumet* est l'odeur d'un plat."
-- type: homonym
   words: [gai, gué, guet]
-  text: "On est *gai*, on passe une rivière à *gué* et l'on fait le *guet*."
+  text: "On est *gai*, on passe une rivière à *gué* et l'on fait le *guet*. Ces mots se prononcent de même là où *é* et *è* se confondent."
 - type: homonym
   words: [gale, galle]
   text: "La *gale* est une maladie de la peau ; la *galle*, une excroissance sur une plante."
@@ -432,7 +416,7 @@
   text: "On *goûte* un plat ; un robinet *goutte*."
 - type: homonym
   words: [gré, grès]
-  text: "On agit de son plein *gré* et l'on sait *gré* d'un service ; le *grès* est une roche."
+  text: "On agit de son plein *gré* et l'on sait *gré* d'un service ; le *grès*, dont la voyelle est en principe ouverte, est une roche."
 - type: homonym
   words: [gril, grill]
   text: "Le *gril* est l'ustensile (*être sur le gril*) ; un *grill*, un restaurant de grillades."
@@ -475,12 +459,14 @@
 - type: homonym
   words: [jeune, jeûne]
   text: "*Jeune* s'oppose à *vieux* ; le *jeûne*, qui garde toujours son accent, est une privation de nourriture."
+  guide: circonflexe-maintenu
 - type: homonym
   words: [joue, joug]
   text: "La *joue* est une partie du visage ; le *joug* attelle les bœufs. On met *en joue*, on secoue le *joug*."
 - type: homonym
   words: [la, là, las]
   text: "*La* est un article ou un pronom ; *là* indique un lieu ; *las* signifie « fatigué »."
+  guide: la-la
 - type: homonym
   words: [lac, laque]
   text: "Un *lac* est une étendue d'eau ; la *laque*, un vernis."
@@ -523,6 +509,7 @@
 - type: homonym
   words: [mai, mais, mets, maie]
   text: "*Mai* est un mois ; *mais* marque l'opposition ; un *mets* est un plat ; la *maie*, un coffre à pain."
+  guide: mais-mes
 - type: homonym
   words: [mail, maille]
   text: "Un *mail* est une promenade plantée d'arbres ; une *maille*, une boucle de fil, ou la petite monnaie de *maille à partir*."
@@ -573,7 +560,8 @@
   text: "*Mi* est une note ; la *mie* est l'intérieur du pain."
 - type: homonym
   words: [mil, mille]
-  text: "Le *mil* est une céréale ; *mille* est le nombre, toujours invariable, ou une mesure de distance."
+  text: "Le *mil* est une céréale ; le nombre *mille* est invariable, tandis que le *mille*, mesure de distance, prend un *s* au pluriel."
+  guide: mille-million
 - type: homonym
   words: [mire, myrrhe]
   text: "On est le point de *mire* ; la *myrrhe* est une résine odorante."
@@ -600,7 +588,7 @@
   text: "*Ni* coordonne dans une phrase négative ; le *nid* abrite les oiseaux."
 - type: homonym
   words: [nom, non]
-  text: "Le *nom* désigne ; *non* refuse. Un *prête-nom* n'est pas un *non-lieu*."
+  text: "Le *nom* désigne (*un prête-nom*) ; *non* refuse ou nie (*un non-lieu*)."
 - type: homonym
   words: [nu, nue]
   text: "*Nu* signifie « sans vêtement » ; les *nues* sont les nuages (*tomber des nues*)."
@@ -610,9 +598,7 @@
 - type: homonym
   words: [ou, où]
   text: "*Ou* se remplace par *ou bien* ; *où* marque le lieu ou le temps."
-- type: homonym
-  words: [oubli, oublie]
-  text: "Un *oubli* est un défaut de mémoire ; l'*oublie* était une gaufre mince."
+  guide: ou-accent
 - type: homonym
   words: [oui, ouïe]
   text: "*Oui* affirme ; l'*ouïe* est le sens des sons. On sait par *ouï-dire*."
@@ -634,12 +620,10 @@
 - type: homonym
   words: [palier, pallier]
   text: "Le *palier* sépare deux volées d'escalier ; *pallier* un manque, c'est y remédier provisoirement."
+  guide: pallier
 - type: homonym
   words: [pan, paon]
   text: "Un *pan* est un morceau de mur ou d'étoffe ; le *paon* fait la roue."
-- type: homonym
-  words: [panne, paonne]
-  text: "Une *panne* arrête un moteur ; la *paonne* est la femelle du paon."
 - type: homonym
   words: [panser, penser]
   text: "On *panse* une plaie ou un cheval ; on *pense* à quelqu'un."
@@ -649,6 +633,7 @@
 - type: homonym
   words: [parti, partie]
   text: "On prend *parti* et l'on tire *parti* d'une chose ; on fait *partie* d'un groupe et l'on prend quelqu'un *à partie*."
+  guide: parti-partie
 - type: homonym
   words: [pâte, patte]
   text: "On pétrit la *pâte* ; l'animal lève la *patte*. On met la main à la *pâte*, on montre *patte* blanche."
@@ -656,11 +641,9 @@
   words: [pâté, pâtée]
   text: "Le *pâté* est une charcuterie ; la *pâtée* nourrit les animaux."
 - type: homonym
-  words: [paume, pomme]
-  text: "La *paume* est le creux de la main ; la *pomme*, un fruit. Le o de la première est fermé."
-- type: homonym
   words: [pause, pose]
   text: "On fait une *pause* pour se reposer ; on prend la *pose* devant le photographe."
+  guide: pause-pose
 - type: homonym
   words: [peau, pot]
   text: "La *peau* couvre le corps ; le *pot* est un récipient. On découvre le *pot aux roses*."
@@ -681,7 +664,7 @@
   text: "Un *pic* est un sommet, un outil ou un oiseau ; une *pique*, une arme ou une remarque blessante. On tombe *à pic*."
 - type: homonym
   words: [pie, pis, pi]
-  text: "La *pie* est un oiseau ; le *pis*, une mamelle, ou « pire » dans *tant pis* ; *pi*, une lettre grecque."
+  text: "La *pie* est un oiseau ; le *pis*, une mamelle, et *pis* signifie « plus mal » dans *tant pis* ; *pi* est une lettre grecque."
 - type: homonym
   words: [pieu, pieux]
   text: "Un *pieu* se plante en terre ; un homme *pieux* est dévot."
@@ -691,9 +674,6 @@
 - type: homonym
   words: [piton, python]
   text: "Le *piton* se plante dans la roche ; le *python* est un serpent."
-- type: homonym
-  words: [plaid, plaie]
-  text: "Un *plaid* était une assemblée de justice ; une *plaie* est une blessure. La couverture écossaise, elle, fait entendre son d."
 - type: homonym
   words: [plain, plein]
   text: "*Plain*, « plat », survit dans *de plain-pied* ; *plein* s'oppose à *vide* (*un terre-plein*)."
@@ -712,6 +692,7 @@
 - type: homonym
   words: [plutôt, tôt]
   text: "*Plutôt* signifie « de préférence » ; *plus tôt*, en deux mots, s'oppose à *plus tard*."
+  guide: plutot-plus-tot
 - type: homonym
   words: [poêle, poil]
   text: "On chauffe le *poêle* ou la *poêle* ; le *poil* pousse sur la peau."
@@ -733,6 +714,7 @@
 - type: homonym
   words: [pré, près, prêt]
   text: "Un *pré* est une prairie. *Près de* signifie « sur le point de » ; *prêt à*, « disposé à »."
+  guide: pres-pret
 - type: homonym
   words: [prémices, prémisse]
   text: "Les *prémices* sont les débuts ; une *prémisse* est le point de départ d'un raisonnement."
@@ -748,6 +730,7 @@
 - type: homonym
   words: [quoique, quoi]
   text: "*Quoique* se remplace par *bien que* ; *quoi que*, en deux mots, par *quelle que soit la chose que*."
+  guide: quoique-quoi-que
 - type: homonym
   words: [racket, raquette]
   text: "Le *racket* est une extorsion ; la *raquette* renvoie la balle."
@@ -764,8 +747,8 @@
   words: [ras, rat, raz]
   text: "On remplit à *ras* bord ; le *rat* est un rongeur ; un *raz* est un courant violent (*raz de marée*)."
 - type: homonym
-  words: [rauque, roc, rock]
-  text: "Une voix *rauque* est rude ; un *roc* est un bloc de pierre ; le *rock*, une musique."
+  words: [roc, rock]
+  text: "Un *roc* est un bloc de pierre ; le *rock*, une musique."
 - type: homonym
   words: [reflex, réflexe]
   text: "Un *reflex* est un appareil photo ; un *réflexe*, une réaction automatique."
@@ -775,12 +758,10 @@
 - type: homonym
   words: [repaire, repère]
   text: "Le *repaire* abrite une bête ou des brigands ; le *repère* aide à se situer."
+  guide: repaire-repere
 - type: homonym
   words: [ris, riz]
   text: "Le *ris* de veau est un abat, et l'on prend un *ris* dans une voile ; le *riz* est une céréale."
-- type: homonym
-  words: [rob, robe]
-  text: "Un *rob* est une manche de bridge ou un sirop épais ; la *robe*, un vêtement."
 - type: homonym
   words: [roder, rôder]
   text: "On *rode* un moteur ou un spectacle ; un voleur *rôde*."
@@ -803,8 +784,8 @@
   words: [satire, satyre]
   text: "La *satire* se moque des travers ; le *satyre* est un demi-dieu à pieds de bouc."
 - type: homonym
-  words: [saule, sol, sole]
-  text: "Le *saule* est un arbre ; on marche sur le *sol* ; la *sole* est un poisson plat."
+  words: [sol, sole]
+  text: "On marche sur le *sol*, qui est aussi une note ; la *sole* est un poisson plat."
 - type: homonym
   words: [saur, sort]
   text: "Un hareng *saur* est salé et fumé ; le *sort* est le destin."
@@ -833,9 +814,6 @@
   words: [soi, soie, soit]
   text: "*Soi* est un pronom (*soi-disant*) ; la *soie*, une étoffe ; *soit* marque l'alternative."
 - type: homonym
-  words: [sonnet, sonné]
-  text: "Un *sonnet* compte quatorze vers ; un boxeur *sonné* est étourdi."
-- type: homonym
   words: [spore, sport]
   text: "La *spore* reproduit le champignon ; le *sport* exerce le corps."
 - type: homonym
@@ -847,18 +825,18 @@
 - type: homonym
   words: [sur, sûr]
   text: "*Sur* est une préposition, ou signifie « aigre » ; *sûr* veut dire « certain »."
+  guide: sur-sur
 - type: homonym
   words: [ta, tas]
   text: "*Ta* est un possessif ; un *tas*, un amas. On apprend *sur le tas*."
 - type: homonym
   words: [tache, tâche]
   text: "Une *tache* salit ; une *tâche* est un travail."
+  guide: circonflexe-distinctif
 - type: homonym
   words: [tacher, tâcher]
   text: "On *tache* sa chemise ; on *tâche* de réussir."
-- type: homonym
-  words: [taie, têt]
-  text: "La *taie* couvre l'oreiller ; un *têt* est une coupelle de laboratoire."
+  guide: circonflexe-distinctif
 - type: homonym
   words: [tain, teint, thym]
   text: "Le *tain* double le miroir (*glace sans tain*) ; le *teint* colore le visage ; le *thym* parfume."
@@ -967,39 +945,47 @@
 - type: homonym
   words: [voie, voix]
   text: "La *voie* est un chemin (*en voie de*) ; la *voix* sort de la gorge (*de vive voix*, *avoir voix au chapitre*)."
+  guide: voie-voix
 - type: homonym
   words: [voir, voire]
   text: "*Voir* est le verbe ; *voire* signifie « et même »."
+  guide: voir-voire
 - type: homonym
   words: [volatil, volatile]
-  text: "Un liquide *volatil* s'évapore ; un *volatile* est un oiseau de basse-cour."
+  text: "Un liquide *volatil* s'évapore ; un *volatile* est un oiseau, surtout de basse-cour."
 - type: homonym
   words: [zest, zeste]
   text: "Le *zeste* est l'écorce du citron ; *zest* ne s'emploie que dans *entre le zist et le zest*."
 - type: homonym
   words: [à, avoir]
   text: "*À* est la préposition ; *a*, forme du verbe *avoir*, se remplace par *avait*."
+  guide: a-ou-a
 - type: homonym
   words: [et, être]
   text: "*Et* relie deux éléments ; *est*, forme du verbe *être*, se remplace par *était*."
+  guide: et-est
 - type: homonym
-  words: [on, avoir]
+  words: ["on", avoir]
   text: "*On* est un pronom sujet, remplaçable par *il* ; *ont* se remplace par *avaient*."
+  guide: on-ont
 - type: homonym
   words: [son, être]
   text: "*Son* se remplace par *mon* ; *sont*, par *étaient*."
+  guide: son-sont
 - type: homonym
   words: [peu, pouvoir]
   text: "*Peu* s'oppose à *beaucoup* ; *peut* et *peux* se remplacent par *pouvait* et *pouvais*."
+  guide: peu-peut
 - type: homonym
   words: [davantage, avantage]
   text: "*Davantage* signifie « plus » ; *d'avantage* contient le nom : *je n'y vois pas d'avantage*."
+  guide: davantage
 - type: homonym
   words: [faux, falloir]
   text: "*Faux* s'oppose à *vrai*, et la *faux* coupe l'herbe ; *faut* est le verbe *falloir* (*tant s'en faut*)."
 - type: homonym
   words: [fosse, faux]
-  text: "Une *fosse* est un trou ; *fausse* est le féminin de *faux*. On s'inscrit *en faux*, on descend dans la *fosse*."
+  text: "Une *fosse* est un trou ; *fausse* est le féminin de *faux* (*une fausse note*)."
 - type: homonym
   words: [grâce, gras]
   text: "La *grâce* est un charme ou un pardon ; *grasse* est le féminin de *gras* (*la grasse matinée*)."
@@ -1012,72 +998,85 @@
 - type: homonym
   words: [emploi, employer]
   text: "Le nom *emploi* ne prend pas de e ; le verbe fait *j'emploie*, *il emploie*."
+  guide: travail-travaille
 - type: homonym
   words: [travail, travailler]
   text: "Le nom *travail* finit par *-ail* ; le verbe fait *je travaille*."
+  guide: travail-travaille
 - type: homonym
   words: [appel, appeler]
   text: "Le nom *appel* finit par un seul l ; le verbe fait *j'appelle*."
+  guide: travail-travaille
 - type: homonym
   words: [entretien, entretenir]
   text: "Le nom *entretien* ne prend pas de t ; le verbe fait *il entretient*."
+  guide: travail-travaille
 - type: homonym
   words: [envoi, envoyer]
   text: "Un *envoi* s'écrit sans e ; le verbe fait *j'envoie*."
+  guide: travail-travaille
 - type: homonym
   words: [soutien, soutenir]
   text: "Le nom *soutien* ne prend pas de t ; le verbe fait *il soutient*."
+  guide: travail-travaille
 - type: homonym
   words: [essai, essayer]
   text: "Un *essai* s'écrit sans e ; le verbe fait *j'essaie*."
+  guide: travail-travaille
 - type: homonym
   words: [réveil, réveiller]
   text: "Le *réveil* sonne ; il me *réveille*. Seul le verbe finit par *-eille*."
+  guide: travail-travaille
 - type: homonym
   words: [conseil, conseiller]
   text: "On donne un *conseil* ; on *conseille* un ami."
+  guide: travail-travaille
 - type: homonym
   words: [oubli, oublier]
   text: "Un *oubli* s'écrit sans e ; le verbe fait *j'oublie*."
+  guide: travail-travaille
 - type: homonym
   words: [ennui, ennuyer]
   text: "L'*ennui* s'écrit sans e ; le verbe fait *il s'ennuie*."
+  guide: travail-travaille
 - type: homonym
   words: [accueil, accueillir]
   text: "L'*accueil* est le nom ; le verbe fait *j'accueille*. Dans les deux, le u précède le e."
+  guide: travail-travaille
 - type: homonym
   words: [box, boxe]
   text: "Un *box* loge un cheval ou une voiture ; la *boxe* est un sport."
 - type: homonym
-  words: [cache, cash]
-  text: "Une *cache* dissimule un objet ; payer *cash*, familièrement, c'est payer comptant."
-- type: homonym
-  words: [carier, carrier]
-  text: "Le sucre *carie* les dents ; le *carrier* extrait la pierre."
-- type: homonym
   words: [fabricant, fabriquer]
   text: "Le *fabricant* est le nom ; *fabriquant*, le participe présent (*en fabriquant*)."
+  guide: adjectif-verbal
 - type: homonym
   words: [fatigant, fatiguer]
   text: "L'adjectif s'écrit *fatigant* ; le participe présent garde le u du verbe : *en se fatiguant*."
+  guide: adjectif-verbal
 - type: homonym
   words: [négligent, négliger]
   text: "Un élève *négligent* manque de soin ; *négligeant* ses devoirs, il joue : le participe prend *-geant*."
+  guide: adjectif-verbal
 - type: homonym
   words: [précédent, précéder]
   text: "Le jour *précédent* prend *-ent* ; le jour *précédant* le départ, suivi d'un complément, prend *-ant*."
+  guide: adjectif-verbal
 - type: homonym
   words: [résidant, résident]
   text: "Un *résident* vit à l'étranger ou dans une résidence ; *résidant* est d'abord le participe de *résider*."
 - type: homonym
   words: [convaincant, convaincre]
   text: "Un argument *convaincant* prend un c ; le participe s'écrit *convainquant*."
+  guide: adjectif-verbal
 - type: homonym
   words: [excellent, exceller]
   text: "Un *excellent* élève, *excellant* en latin : l'adjectif prend *-ent*, le participe *-ant*."
+  guide: adjectif-verbal
 - type: homonym
   words: [provocant, provoquer]
   text: "Un air *provocant* prend un c ; le participe s'écrit *provoquant*."
+  guide: adjectif-verbal
 - type: homonym
   words: [arête, arrêter]
   text: "L'*arête* du poisson n'a qu'un r ; *il arrête* en prend deux."
@@ -1094,32 +1093,11 @@
   words: [curé, curée, curer]
   text: "Le *curé* dirige une paroisse ; la *curée* est la part des chiens après la chasse ; *curer*, c'est nettoyer en raclant."
 - type: homonym
-  words: [laquais, laquer]
-  text: "Un *laquais* était un valet en livrée ; on *laquait* un meuble en le couvrant de laque."
-- type: homonym
-  words: [lissé, lycée]
-  text: "Un sirop cuit *au lissé* file entre les doigts ; le *lycée*, nom masculin, prend un e final."
-- type: homonym
-  words: [pairle, perle]
-  text: "Le *pairle* est une pièce de blason en forme de Y ; la *perle* naît dans l'huître."
-- type: homonym
   words: [pineau, pinot]
   text: "Le *pineau* est un vin de liqueur charentais ; le *pinot*, un cépage."
 - type: homonym
-  words: [signet, signer]
-  text: "Un *signet* marque une page ; *il signait* est l'imparfait de *signer*."
-- type: homonym
-  words: [site, citer]
-  text: "Un *site* est un lieu ou un ensemble de pages en ligne ; *il cite* vient de *citer*."
-- type: homonym
-  words: [atèle, attelle]
-  text: "L'*atèle* est un singe d'Amérique ; l'*attelle* maintient un membre fracturé."
-- type: homonym
   words: [bardeau, bardot]
   text: "Le *bardeau* est une planchette de toiture ; le *bardot* naît d'un cheval et d'une ânesse."
-- type: homonym
-  words: [cistre, sistre]
-  text: "Le *cistre* est un instrument à cordes pincées ; le *sistre*, un hochet sonore de l'Égypte antique."
 - type: homonym
   words: [penser, pensée]
   text: "*Penser* est le verbe ; la *pensée* est une idée ou une fleur."
