@@ -77,7 +77,7 @@
   definition: Chanteur américain (1935-1977), pionnier du rock and roll.
 - lemma: John Lennon
   kind: person
-  definition: Auteur-compositeur et chanteur britannique (1940-1980), fondateur des Beatles.
+  definition: Auteur-compositeur et chanteur britannique (1940-1980), cofondateur des Beatles.
 - lemma: Freddie Mercury
   kind: person
   definition: Chanteur britannique (1946-1991), voix du groupe Queen.
@@ -95,7 +95,7 @@
   definition: Guitariste et chanteur américain (1942-1970).
 - lemma: Kurt Cobain
   kind: person
-  definition: Chanteur et guitariste américain (1967-1994), fondateur du groupe Nirvana.
+  definition: Chanteur et guitariste américain (1967-1994), cofondateur du groupe Nirvana.
 - lemma: Taylor Swift
   kind: person
   definition: Autrice-compositrice et chanteuse américaine (née en 1989).
@@ -135,7 +135,7 @@
   definition: Acteur français (1935-2024), interprète du Guépard et du Samouraï.
 - lemma: Brigitte Bardot
   kind: person
-  definition: Actrice française (née en 1934), révélée par Et Dieu… créa la femme.
+  definition: Actrice française (1934-2025), révélée par Et Dieu… créa la femme.
   isCommon: false
 - lemma: Gérard Depardieu
   kind: person

@@ -51,7 +51,7 @@
   isCommon: false
 - lemma: Jacques Poulin
   kind: person
-  definition: Romancier québécois (né en 1937), auteur de Volkswagen Blues.
+  definition: Romancier québécois (1937-2025), auteur de Volkswagen Blues.
   isCommon: false
 - lemma: Kim Thúy
   kind: person
@@ -75,7 +75,7 @@
   isCommon: false
 - lemma: Jacques Godbout
   kind: person
-  definition: Écrivain et cinéaste québécois (né en 1933), auteur de Salut Galarneau !.
+  definition: Écrivain et cinéaste québécois (né en 1933), auteur de Salut Galarneau !
   isCommon: false
 - lemma: Maurice Grevisse
   kind: person

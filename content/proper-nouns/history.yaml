@@ -63,7 +63,7 @@
   definition: Homme d'État français (né en 1977), élu président de la République en 2017 et réélu en 2022.
 - lemma: Marine Le Pen
   kind: person
-  definition: Femme politique française (née en 1968), présidente du Front national, devenu Rassemblement national, à partir de 2011.
+  definition: Femme politique française (née en 1968), qui prit en 2011 la tête du Front national, devenu Rassemblement national.
   isCommon: false
 - lemma: Simone Veil
   kind: person

@@ -17,7 +17,7 @@
   definition: Chimiste et biologiste français (1822-1895), fondateur de la microbiologie, inventeur du vaccin contre la rage.
 - lemma: Marie Curie
   kind: person
-  definition: Physicienne et chimiste française d'origine polonaise (1867-1934), qui découvrit le radium, deux fois prix Nobel.
+  definition: Physicienne et chimiste française d'origine polonaise (1867-1934), qui découvrit le radium avec Pierre Curie, deux fois prix Nobel.
 - lemma: Pierre Curie
   kind: person
   definition: Physicien français (1859-1906), qui découvrit le polonium et le radium avec Marie Curie.
