@@ -37,6 +37,8 @@ export function loadFixtureLexicon(fixture: {
   motJuste?: object[];
   synonyma?: object[];
   corpus?: string;
+  /** Lines of Grammalecte's `FRANCAIS.dic`. */
+  lemmaRecords?: string[];
   providers?: ProperNounProvider[];
   reportDefect?: (message: string) => void;
 }): Lexicon {
@@ -44,9 +46,16 @@ export function loadFixtureLexicon(fixture: {
     'entries/a.yaml': fixture.edited ?? [],
     'data/dico/t-000.json': { e: fixture.motJuste ?? [] },
     'data/entries/000.json.gz': gzipSync(JSON.stringify({ ...fixture.synonyma })),
+    'lexicons/French.lex': '',
+    'gc_lang/fr/dictionnaire/orthographe/FRANCAIS.dic': fixture.lemmaRecords?.join('\n') ?? '',
     'plain1/novel.txt': fixture.corpus ?? '',
   });
-  const sources = { 'mot-juste': directory, synonyma: directory, 'eltec-fra': directory };
+  const sources = {
+    'mot-juste': directory,
+    synonyma: directory,
+    'eltec-fra': directory,
+    'grammalecte-lexicon': directory,
+  };
   const inputs = {
     sources,
     textDirectory: directory,

@@ -4,8 +4,9 @@ import { isFunctionWord } from '../lexicon/categories';
 import { abbreviateRegister } from '../lexicon/labels';
 import { isMarginal } from '../lexicon/rankSenses';
 import { listSenses } from '../lexicon/sections';
-import type { MergedEntry, RatedEntry } from '../lexicon/types';
+import type { MergedEntry, ProperNoun, RatedEntry } from '../lexicon/types';
 import type { Morphology } from '../morphology/Morphology';
+import { countOwnUses, createFrequencyLimiter } from './capitalizedWords';
 import type { CorpusCounts } from './CorpusCounts';
 import { estimateFormShares } from './formShares';
 
@@ -71,9 +72,7 @@ function estimatePlausibility(entry: MergedEntry, morphology: Morphology): numbe
   // A determiner before "petit" or "jeune" is no evidence of a noun, so the adjective is favoured.
   if (edited)
     return (partOfSpeech === 'adjective' && PREPOSED_ADJECTIVES.has(lemma) ? 30 : 3) + 2 * richness;
-  const isAttested =
-    morphology.findRecords(entry).length > 0 || morphology.findForms(entry).length > 0;
-  return isAttested ? richness : richness / 8;
+  return morphology.isAttested(entry) ? richness : richness / 8;
 }
 
 /** Separates the words that no corpus has: the better documented, the better known. */
@@ -93,15 +92,24 @@ function discountLiteralUses(entry: MergedEntry, frequency: number): number {
   return LITERAL_PHRASE_FREQUENCY + excess * (hasMarkedRegister ? 0.15 : 0.5);
 }
 
+/** Such a word owes its count to other uses: "hui" to "aujourd’hui", "week" to "week-end". */
+function isDoubtfulWord(entry: MergedEntry, morphology: Morphology): boolean {
+  if (isFunctionWord(entry)) return false;
+  return (
+    entry.lemma.length === 1 || listSenses(entry).every(isMarginal) || !morphology.isAttested(entry)
+  );
+}
+
 function estimateFrequency(
   entry: MergedEntry,
   corpusFrequency: number,
   morphology: Morphology,
 ): number {
   if (entry.kind === 'expression') return discountLiteralUses(entry, corpusFrequency);
-  const classes = morphology.findRecords(entry).flatMap((record) => record.frequencyClass ?? []);
-  const classFrequency = CLASS_FREQUENCIES[Math.max(...classes)] ?? corpusFrequency;
-  return corpusFrequency + CLASS_WEIGHT * (classFrequency - corpusFrequency);
+  const classFrequency =
+    CLASS_FREQUENCIES[morphology.findFrequencyClass(entry) ?? -1] ?? corpusFrequency;
+  const frequency = corpusFrequency + CLASS_WEIGHT * (classFrequency - corpusFrequency);
+  return isDoubtfulWord(entry, morphology) ? discountLiteralUses(entry, frequency) : frequency;
 }
 
 function roundFrequency(frequency: number): number {
@@ -113,13 +121,15 @@ export function rateEntries(
   entries: MergedEntry[],
   counts: CorpusCounts,
   morphology: Morphology,
+  properNouns: ProperNoun[],
 ): RatedEntry[] {
+  const getFrequencyLimit = createFrequencyLimiter(properNouns);
   const totalClaims = new Map<string, number>();
   const candidates = entries.map((entry) => {
     const forms = estimateFormShares(entry, counts).map(([form, share]) => ({
       form,
       share,
-      count: counts.getCount(form),
+      count: countOwnUses(entry, form, counts),
     }));
     const plausibility =
       estimatePlausibility(entry, morphology) * counts.getGenderShare(entry.lemma, entry.gender);
@@ -147,7 +157,10 @@ export function rateEntries(
       return { form, count: ownCount / matchedShare + unseenCount * share };
     });
     const entryCount = sumBy(ownForms, 'count');
-    const frequency = estimateFrequency(entry, counts.convertToZipf(entryCount), morphology);
+    const frequency = Math.min(
+      estimateFrequency(entry, counts.convertToZipf(entryCount), morphology),
+      getFrequencyLimit(entry),
+    );
     return {
       ...entry,
       frequency: roundFrequency(frequency),

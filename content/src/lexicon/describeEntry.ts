@@ -3,6 +3,7 @@ import type { PartOfSpeech } from '@lutrin/lexicon';
 import { abbreviateRegister } from './labels';
 import { isMarginal } from './rankSenses';
 import { listSenses } from './sections';
+import { OFFENSIVE_WORD_PATTERN } from './sensitiveWords';
 import type { LexiconEntry, LexiconSense, RatedEntry } from './types';
 
 const COMMON_FREQUENCY = 3.7;
@@ -10,10 +11,6 @@ const RARE_FREQUENCY = 2.5;
 const SHORT_DEFINITION_LENGTH = 160;
 const ASIDE_PATTERN = /^\([^()]*\) (?=\p{Lu})|(?<=\.) (?:— )?(?:Note d’usage|Note\s:|Voir ).*/gu;
 const CONTENT_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective', 'verb', 'adverb'];
-
-/** Slurs and obscenities that make any lemma offensive, although some senses carry no label. */
-const OFFENSIVE_WORD_PATTERN =
-  /(?:^|[ ’-])(?:nègres?|négresses?|négros?|négrillon(?:ne)?s?|bougnoul\p{L}*|bicots?|youpin\p{L}*|youtres?|chinetoques?|niakoués?|bamboulas?|moricaude?s?|pédés?|tarlouzes?|tantouzes?|gouines?|putes?|putains?|salopes?|encul\p{L}+|couilles?|merdes?|chier|niquer|branler|connards?|connasses?)(?:$|[ ,-])/u;
 
 function isOffensiveEntry(entry: RatedEntry, senses: LexiconSense[]): boolean {
   if (entry.partOfSpeech === 'properNoun') return false;

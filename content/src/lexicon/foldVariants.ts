@@ -1,5 +1,6 @@
 import { compactText, normalizeText } from '@lutrin/lexicon';
 import { appendToGroup } from '../collections';
+import type { Morphology } from '../morphology/Morphology';
 import { stripReflexivePronoun } from './categories';
 import { mergeHeadwordLinks, mergeSectionLinks } from './mergeReadings';
 import type { DraftEntry } from './mergeReadings';
@@ -10,6 +11,9 @@ const CROSS_REFERENCE_PATTERN =
 
 /** The 1990 spelling keeps the circumflex where it tells two words apart. */
 const DISTINCTIVE_CIRCUMFLEX_PATTERN = /^(?:sûr|mûr|dû|jeûn)/;
+
+/** In Grammalecte's frequency classes, which are powers of ten. */
+const USUAL_SPELLING_CLASS_MARGIN = 2;
 
 /** Returns the word that a sense such as "Variante orthographique de goitre." refers to. */
 export function findReferencedWord({ definition }: LexiconSense): string | undefined {
@@ -51,9 +55,9 @@ function removeRedundantSenses(entry: DraftEntry): void {
 
 /**
  * Turns into forms of another entry the records that are only an inflection, a variant or a 1990
- * spelling. The edited spelling, or else the traditional one, remains the lemma.
+ * spelling. The edited spelling, or else the traditional one, or else the usual one is the lemma.
  */
-export function foldVariants(entries: DraftEntry[]): DraftEntry[] {
+export function foldVariants(entries: DraftEntry[], morphology: Morphology): DraftEntry[] {
   const entriesByLemma = new Map<string, DraftEntry[]>();
   for (const entry of entries) appendToGroup(entriesByLemma, entry.lemma, entry);
   const absorbedEntries = new Set<DraftEntry>();
@@ -74,6 +78,14 @@ export function foldVariants(entries: DraftEntry[]): DraftEntry[] {
     const [kept, absorbed] = variant.edited ? [variant, target] : [target, variant];
     absorbEntry(kept, absorbed);
     absorbedEntries.add(absorbed);
+  }
+
+  function foldRarerSpelling(variant: DraftEntry, target: DraftEntry): void {
+    const isVariantUsual =
+      (morphology.findFrequencyClass(variant) ?? 0) >=
+      (morphology.findFrequencyClass(target) ?? 0) + USUAL_SPELLING_CLASS_MARGIN;
+    if (isVariantUsual) foldPair(target, variant);
+    else foldPair(variant, target);
   }
 
   for (const entry of entries) {
@@ -99,7 +111,10 @@ export function foldVariants(entries: DraftEntry[]): DraftEntry[] {
       normalizeText(target?.lemma ?? '') !== normalizeText(entry.lemma)
     )
       target?.variants.add(entry.lemma);
-    else if (!entry.edited) foldPair(entry, target);
+    else if (entry.edited) continue;
+    else if (target && /^(?:Variante|Autre)/.test(firstSense.definition))
+      foldRarerSpelling(entry, target);
+    else foldPair(entry, target);
   }
 
   const entriesByContent = new Map<string, DraftEntry>();
@@ -109,7 +124,7 @@ export function foldVariants(entries: DraftEntry[]): DraftEntry[] {
     const content = `${compactText(entry.lemma)}|${entry.category}|${definition}`;
     const twin = entriesByContent.get(content);
     if (!twin || absorbedEntries.has(twin)) entriesByContent.set(content, entry);
-    else foldPair(entry, twin);
+    else foldRarerSpelling(entry, twin);
   }
 
   const keptEntries = entries.filter((entry) => !absorbedEntries.has(entry));

@@ -8,6 +8,7 @@ import { assignVerbProfiles } from '../morphology/assignVerbProfiles';
 import { Morphology } from '../morphology/Morphology';
 import type { BuildInputs, ProperNounProvider } from '../pipeline/types';
 import { readWiktionary } from '../wiktionary/readWiktionary';
+import { correctGenders } from './correctGenders';
 import { describeEntry } from './describeEntry';
 import { foldVariants } from './foldVariants';
 import { dropWrongFunctionWords } from './functionWords';
@@ -15,6 +16,8 @@ import { highlightExamples } from './highlightExamples';
 import { Lexicon } from './Lexicon';
 import { mergeReadings } from './mergeReadings';
 import { rankSenses } from './rankSenses';
+import { dropOffensiveExamples } from './sensitiveWords';
+import { sharePronunciations } from './sharePronunciations';
 import { assertUniqueIds, getEntryId } from './stableIds';
 import type { MergedEntry, ProperNoun, RatedEntry, Reading } from './types';
 
@@ -50,17 +53,20 @@ function createWordEntries(
   morphology: Morphology,
   inputs: BuildInputs,
 ): MergedEntry[] {
+  correctGenders(readings, morphology);
   const drafts = mergeReadings(
     readEditedEntries(inputs.textDirectory),
     readings,
     inputs.reportDefect,
   );
-  const entries = foldVariants(dropWrongFunctionWords(drafts, morphology)).flatMap((entry) =>
-    assignVerbProfiles(entry, morphology),
+  sharePronunciations(drafts);
+  const entries = foldVariants(dropWrongFunctionWords(drafts, morphology), morphology).flatMap(
+    (entry) => assignVerbProfiles(entry, morphology),
   );
   for (const entry of entries) {
     addInflections(entry, morphology);
     rankSenses(entry);
+    dropOffensiveExamples(entry);
     highlightExamples(entry);
   }
   const unconjugated = entries.filter(
@@ -98,7 +104,7 @@ export function loadLexicon(
   );
 
   const entries = [
-    ...rateEntries(wordEntries, counts, morphology),
+    ...rateEntries(wordEntries, counts, morphology, properNouns),
     ...properNouns.map(convertProperNoun),
   ];
   assertUniqueIds(entries);

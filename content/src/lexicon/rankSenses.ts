@@ -3,12 +3,16 @@ import { PRONOMINAL_VERB_CATEGORY } from './categories';
 import { isObsolete } from './labels';
 import type { LexiconSense, MergedEntry, Section } from './types';
 
-/** A demonym or a minor language that happens to share a common word's spelling. */
-const MARGINAL_DEFINITION_PATTERN =
-  /^(?:Relatif à|Habitante? d).*, (?:une )?commune |^Langue .*parlée/;
+const DEMONYM_PATTERN = /^(?:Relatif à|Habitante? d).*, (?:une )?commune /;
+const LANGUAGE_PATTERN = /^Langue .*parlée/;
 
+/** A demonym or a minor language often shares a common word's spelling by accident. */
 export function isMarginal(sense: LexiconSense): boolean {
-  return isObsolete(sense) || MARGINAL_DEFINITION_PATTERN.test(sense.definition);
+  return (
+    isObsolete(sense) ||
+    DEMONYM_PATTERN.test(sense.definition) ||
+    LANGUAGE_PATTERN.test(sense.definition)
+  );
 }
 
 /** A sub-sense moves with the sense above it. */
@@ -29,6 +33,12 @@ function getSectionRank({ senses, category }: Section): number {
 
 /** Puts current senses and sections before archaic ones, and otherwise keeps the source's order. */
 export function rankSenses(entry: MergedEntry): void {
+  // A frequent word has no use for a homonym such as "Relatif à Beaux, commune française".
+  if (entry.edited) {
+    entry.sections = entry.sections.filter(
+      ({ senses }) => !senses.every(({ definition }) => DEMONYM_PATTERN.test(definition)),
+    );
+  }
   for (const section of entry.sections) {
     section.senses = sortBy(
       groupSubSenses(section.senses),

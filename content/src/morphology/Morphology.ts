@@ -1,4 +1,5 @@
 import path from 'node:path';
+import max from 'lodash/max';
 import { cleanText } from '@lutrin/lexicon';
 import type { PartOfSpeech } from '@lutrin/lexicon';
 import { appendToGroup } from '../collections';
@@ -81,6 +82,14 @@ export class Morphology {
     return records.filter(
       (record) => !gender || [gender, record.gender].includes('both') || record.gender === gender,
     );
+  }
+
+  findFrequencyClass(headword: Headword): number | null {
+    return max(this.findRecords(headword).map((record) => record.frequencyClass)) ?? null;
+  }
+
+  isAttested(headword: Headword): boolean {
+    return this.findRecords(headword).length > 0 || this.findForms(headword).length > 0;
   }
 
   private readGrammalecteForms(filePath: string): void {

@@ -1,10 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { parse } from 'yaml';
-import { z } from 'zod';
 import type { Lexicon } from '../lexicon/Lexicon';
+import { SENSITIVE_LEMMAS } from '../lexicon/sensitiveWords';
 import type { LexiconEntry } from '../lexicon/types';
-import { TEXT_DIRECTORY } from '../paths';
 
 export interface WordProfile {
   /** The entries that have this form, the most probable first. */
@@ -22,17 +18,9 @@ export interface QuotedWord {
 
 export type WordSplitter = (text: string) => QuotedWord[];
 
-const SENSITIVE_WORDS_PATH = join(TEXT_DIRECTORY, 'cooccurrences/data/sensitive.yaml');
 const WORD_PATTERN = /\p{L}+(?:-\p{L}+)*/gu;
 /** On the Zipf scale: thirty times as frequent. */
 const DOMINANCE_MARGIN = 1.5;
-
-function readSensitiveLemmas(): Set<string> {
-  const { blocked, groups } = z
-    .object({ blocked: z.string(), groups: z.string() })
-    .parse(parse(readFileSync(SENSITIVE_WORDS_PATH, 'utf8')));
-  return new Set(`${blocked} ${groups}`.split(' '));
-}
 
 function findDominantEntry(form: string, [first, second]: LexiconEntry[]): LexiconEntry | null {
   if (!first || !second) return first ?? null;
@@ -41,14 +29,14 @@ function findDominantEntry(form: string, [first, second]: LexiconEntry[]): Lexic
 }
 
 export function createWordSplitter(lexicon: Lexicon): WordSplitter {
-  const sensitiveLemmas = readSensitiveLemmas();
   const profiles = new Map<string, WordProfile>();
   function getProfile(word: string): WordProfile {
     let profile = profiles.get(word);
     if (!profile) {
       const form = word.toLowerCase();
       const entries = lexicon.findByForm(form);
-      const isSensitive = entries[0]?.isOffensive || sensitiveLemmas.has(entries[0]?.lemma ?? form);
+      const isSensitive =
+        entries[0]?.isOffensive || SENSITIVE_LEMMAS.has(entries[0]?.lemma ?? form);
       profile = { entries, dominantEntry: findDominantEntry(form, entries), isSensitive };
       profiles.set(word, profile);
     }

@@ -1,6 +1,7 @@
 import type { TextRange } from '@lutrin/lexicon';
 import { appendToGroup } from '../collections';
 import { isFunctionWord } from '../lexicon/categories';
+import { isGroupNoun } from '../lexicon/sensitiveWords';
 import type { LexiconEntry } from '../lexicon/types';
 import type { StageContext } from '../pipeline/types';
 import {
@@ -99,6 +100,7 @@ export function writeQuotations(context: StageContext): void {
     }
   }
   for (const entry of lexicon.entries) {
+    if (isGroupNoun(entry)) continue;
     const candidates = selectCandidates(own.get(entry) ?? [], borrowed.get(entry) ?? []);
     candidates.forEach(({ quotation: { text, citation, source }, highlight }, position) =>
       writer.insertRow('quotations', {

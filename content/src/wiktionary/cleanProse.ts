@@ -34,9 +34,12 @@ const SPACING_REPLACEMENTS: Replacement[] = [
   [/\( /g, '('],
   [/([a-zé)»]\.)(?=[A-ZÉ][a-zé’'])/g, '$1 '],
   [/"([^"\n]+)"/g, '« $1 »'],
+  [/…\.(?!\.)/g, '…'],
+  [/\. - /g, '. — '],
+  [/\];/g, '] ;'],
 ];
 /** What remains of a list of labels, once the source has extracted the labels. */
-const LEADING_RESIDUE_PATTERN = /^(?:[\s:,;.…*—–]|(?:ou|et) (?=\p{Lu}))+/u;
+const LEADING_RESIDUE_PATTERN = /^(?:[\s:,;.…*—–)]|(?:ou|et) (?=\p{Lu}))+/u;
 /** Notes that Wiktionnaire repeats on every language, demonym or species. */
 const BOILERPLATE_NOTE_PATTERN =
   /Wiktionnaire|Un gentilé désigne|^Un nom vernaculaire|Peu de noms masculins|^En biologie, le genre|caractère générique au mot/;

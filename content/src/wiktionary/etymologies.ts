@@ -37,9 +37,19 @@ function repairTemplateText(text: string): string {
       '$1d’',
     )
     .replace(
-      /((?:[Cc]omposée?|[Dd]érivée?|[Dd]éverbal|[Dd]énominal|et|,) d|^D)e (?=[aeiouâéèêîôœ]\p{L})(?!onz|ou[ai])/gu,
+      /((?:[Cc]omposée?|[Dd]érivée?|[Dd]éverbal|[Dd]énominal|[Aa]bréviation|[Aa]pocope|et|,) d|^D)e (?=[aeiouâéèêîôœ]\p{L})(?!onz|ou[ai])/gu,
       '$1’',
     );
+}
+
+/** The source gives each item of a list as a paragraph, which is no sentence by itself. */
+function joinListItems(rawParagraphs: string[]): string[] {
+  const paragraphs: string[] = [];
+  for (const text of rawParagraphs) {
+    const isListItem = /[:;]$/.test(paragraphs.at(-1) ?? '') && /^\p{Ll}/u.test(text);
+    paragraphs.push(isListItem ? `${paragraphs.pop()} ${text}` : text);
+  }
+  return paragraphs;
 }
 
 function parseParagraph(rawText: string): Paragraph {
@@ -63,7 +73,7 @@ export function selectEtymologies(
   ordinal: number,
   isAssigned: boolean,
 ): string[] {
-  const paragraphs = rawParagraphs.map(parseParagraph);
+  const paragraphs = joinListItems(rawParagraphs).map(parseParagraph);
   const marked = paragraphs.filter(({ markers }) =>
     markers.some(
       (marker) => marker.partOfSpeech === partOfSpeech && (marker.ordinal ?? ordinal) === ordinal,

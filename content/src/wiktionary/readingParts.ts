@@ -37,6 +37,8 @@ const LEMMA_PATTERN = /^(?=.*\p{Script=Latin})[\p{Script=Latin}\d ’,.!?…&-]+
 /** Labels that the source left in the definition: "(Antiquité) Dans l’ancienne Rome…". */
 const LEADING_LABELS_PATTERN =
   /^(?:\((?:[\p{L} ’'-]{3,30}|Utilisé uniquement dans s[^()]*)\)\s*)+(?=\p{Lu})/u;
+/** "^((h muet))" precedes the pronunciation of most words in h. */
+const INITIAL_H_NOTE_PATTERN = /^\^\(\(h [^)]*\)\)\s*/;
 const SENSE_NUMBERS_PATTERN = /^\(?(?:sens )?\d[\d, et]*\)?$|\(\d[\d, ]*\)$/i;
 
 export type Headword = Pick<Reading, 'lemma' | 'partOfSpeech' | 'gender' | 'kind'> & {
@@ -117,6 +119,9 @@ export function parseLink(
 }
 
 export function cleanIpa(rawIpa: string | undefined): string | null {
-  const ipa = rawIpa?.replace(/^[\\/[]|[\\/\]]$/g, '').trim();
+  const ipa = rawIpa
+    ?.replace(INITIAL_H_NOTE_PATTERN, '')
+    .replace(/^[\\/[]|[\\/\]]$/g, '')
+    .trim();
   return ipa && !/[\\{}<>?\d]/.test(ipa) ? ipa : null;
 }
