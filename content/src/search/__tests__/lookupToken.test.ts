@@ -1,5 +1,5 @@
 import { lookupToken } from '@lutrin/lexicon';
-import { createSearchDatabase, formatRows, FRENCH_ENTRIES } from './searchFixture';
+import { createSearchDatabase, defineEntry, formatRows, FRENCH_ENTRIES } from './searchFixture';
 
 const database = createSearchDatabase(FRENCH_ENTRIES);
 
@@ -68,5 +68,21 @@ it.each(['', '…', 'a'.repeat(10_000)])(
   'finds nothing for a token that is no word (%#)',
   async (token) => {
     expect(await lookupToken(database, token)).toEqual({ results: [], suggestions: [] });
+  },
+);
+
+it.each([
+  ['Paris', 'Paris'],
+  ['Meuble', 'meuble'],
+])(
+  'opens first for the capitalized %j, with a more frequent common word: %s',
+  async (token, expected) => {
+    const homographs = createSearchDatabase([
+      defineEntry('Paris', 'properNoun', 3.2),
+      defineEntry('pari', 'noun', 4.8, { paris: 4.6 }),
+      defineEntry('Meuble', 'properNoun', 3.2),
+      defineEntry('meuble', 'noun', 4.6),
+    ]);
+    expect((await lookupToken(homographs, token)).results[0]?.lemma).toBe(expected);
   },
 );

@@ -188,3 +188,12 @@ it.each([
   await searchEntries(database, query);
   expect(database.roundTripCount).toBe(expected);
 });
+
+it('puts a famous surname before a rarer noun of the same spelling', async () => {
+  const homographs = createSearchDatabase([
+    defineEntry('Victor Hugo', 'properNoun', 3.9, { Hugo: 3.9 }),
+    defineEntry('Hugo', 'noun', 2),
+  ]);
+  const { results } = await searchEntries(homographs, 'Hugo');
+  expect(formatRows(results)).toEqual(['Hugo → Victor Hugo', 'Hugo']);
+});

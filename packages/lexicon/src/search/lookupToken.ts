@@ -15,6 +15,8 @@ const CLITIC_PATTERN =
   /(?:-t)?(?:-(?:je|tu|ils?|elles?|on|nous|vous|ce|moi|toi|lui|leur|les?|la|en|y|[lmt]’(?:en|y)))+$/i;
 /** Zipf scale. A printed capital marks a name, unless the word starts its sentence. */
 const PRINTED_NAME_SCORE = 1;
+/** Few sentences start with a bare plural or a conjugated verb, so "Paris" is not "pari". */
+const PRINTED_NAME_SCORE_AMONG_INFLECTIONS = 2;
 const ENTRY_FIELDS = getEntryFields('e');
 
 interface TokenReadings {
@@ -58,9 +60,14 @@ function rankTokenMatches(allMatches: FormMatch<Entry>[], reading: WordQuery): E
   const normalized = normalizeText(reading.text);
   const matches = allMatches.filter((match) => match.normalized === normalized);
   const spelledMatches = matches.filter(({ form }) => isPrintedSpelling(form, reading.text));
-  return sortByScore(spelledMatches.length > 0 ? spelledMatches : matches, (match) => {
+  const candidates = spelledMatches.length > 0 ? spelledMatches : matches;
+  const hasCommonLemma = candidates.some(
+    ({ form, entry, partOfSpeech }) => partOfSpeech !== 'properNoun' && form === entry.lemma,
+  );
+  const nameScore = hasCommonLemma ? PRINTED_NAME_SCORE : PRINTED_NAME_SCORE_AMONG_INFLECTIONS;
+  return sortByScore(candidates, (match) => {
     const isPrintedName = match.partOfSpeech === 'properNoun' && match.form === reading.text;
-    return getFormScore(match, reading) + (isPrintedName ? PRINTED_NAME_SCORE : 0);
+    return getFormScore(match, reading) + (isPrintedName ? nameScore : 0);
   }).map(toEntryRow);
 }
 

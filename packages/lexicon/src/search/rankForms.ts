@@ -12,6 +12,7 @@ const EXPECTED_CATEGORY_SCORES = { verb: 8 * TIER_SCORE, noun: 1 };
 const CASE_MISMATCH_PENALTY = 2;
 /** An unaccented query counts as a deliberate spelling only for a word at least this frequent. */
 const MIN_UNACCENTED_FREQUENCY = 3;
+const MIN_FAMOUS_NAME_FREQUENCY = 3;
 
 /** Lowers the case and expands the ligatures, and keeps the accents. */
 export function foldCase(text: string): string {
@@ -29,6 +30,14 @@ export function getFormScore(match: FormMatch, query: WordQuery): number {
   );
 }
 
+/** A famous person's surname ranks as a lemma: "Hugo" is the writer before the banknote. */
+function isHeadword({ form, entry, partOfSpeech, frequency }: FormMatch): boolean {
+  return (
+    form === entry.lemma ||
+    (partOfSpeech === 'properNoun' && frequency >= MIN_FAMOUS_NAME_FREQUENCY)
+  );
+}
+
 /** Orders exact matches: the spelling typed, then lemmas before inflections, then by frequency. */
 export function rankExactMatches(matches: FormMatch[], query: WordQuery): EntryRow[] {
   const typed = foldCase(query.text);
@@ -43,7 +52,7 @@ export function rankExactMatches(matches: FormMatch[], query: WordQuery): EntryR
     const tier =
       4 * Number(isTyped(match) && isDeliberate) +
       2 * Number(match.normalized === normalized) +
-      Number(match.form === match.entry.lemma);
+      Number(isHeadword(match));
     return tier * TIER_SCORE + getFormScore(match, query);
   });
   return deduplicateEntries(ranked.map(toEntryRow));
