@@ -1,7 +1,7 @@
 - name: lutrin
   title: Lutrin
-  credit: Textes originaux, rédigés pour Lutrin par un modèle de langage
-  license: Licence de l’application
+  credit: Textes originaux, rédigés pour Lutrin par un modèle de langue
+  license: Tous droits réservés
   description: Entrées « L’essentiel », notes d’usage, guides, noms propres et modèles de conjugaison.
   url: null
   origin:
@@ -205,7 +205,7 @@
 
 - name: eltec-fra
   title: ELTeC
-  credit: ELTeC, action COST Distant Reading
+  credit: Action COST Distant Reading ; ELTeC-fra et, pour le seul comptage des cooccurrences, ELTeC-fra-ext1
   license: Domaine public (textes)
   description: Cent romans français, pour les fréquences, les cooccurrences et leurs exemples.
   url: https://github.com/COST-ELTeC/ELTeC-fra

@@ -1,7 +1,8 @@
 import { listSources, type Source } from '@lutrin/lexicon';
+import groupBy from 'lodash/groupBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   AppText,
   Card,
@@ -28,8 +29,8 @@ export function SourcesScreen(): ReactElement {
           <ScrollView>
             <Column style={styles.list}>
               <AppText color="textSecondary">{t('sourcesIntro')}</AppText>
-              {sources.map((source) => (
-                <SourceCard key={source.name} source={source} />
+              {Object.entries(groupBy(sources, 'title')).map(([title, extracts]) => (
+                <SourceCard key={title} title={title} extracts={extracts} />
               ))}
             </Column>
           </ScrollView>
@@ -39,8 +40,23 @@ export function SourcesScreen(): ReactElement {
   );
 }
 
-function SourceCard({
-  source: { title, description, credit, license, url },
+/** Several extracts of one work share its card, each with its own credit and licence. */
+function SourceCard({ title, extracts }: { title: string; extracts: Source[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={[styles.block, Boolean(extracts.at(-1)?.url) && styles.linkedCard]}>
+      <AppText variant="heading" role="heading" aria-level={2}>
+        {title}
+      </AppText>
+      {extracts.map((source) => (
+        <SourceDetails key={source.name} source={source} />
+      ))}
+    </Card>
+  );
+}
+
+function SourceDetails({
+  source: { description, credit, license, url },
 }: {
   source: Source;
 }): ReactElement {
@@ -48,10 +64,7 @@ function SourceCard({
   const { t } = useTranslation('dictionary');
   const openExternalUrl = useOpenExternalUrl();
   return (
-    <Card style={[styles.card, url !== null && styles.linkedCard]}>
-      <AppText variant="heading" role="heading" aria-level={2}>
-        {title}
-      </AppText>
+    <View style={styles.block}>
       <AppText variant="excerpt">{description}</AppText>
       <AppText variant="footnote" color="textSecondary">
         {credit}
@@ -62,12 +75,12 @@ function SourceCard({
       {url && (
         <LinkRow icon="external" label={t('sourceLink')} onPress={() => openExternalUrl(url)} />
       )}
-    </Card>
+    </View>
   );
 }
 
 const useStyles = createStyles(() => ({
   list: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xxl },
-  card: { gap: spacing.xs },
+  block: { gap: spacing.xs },
   linkedCard: { paddingBottom: spacing.xs },
 }));
