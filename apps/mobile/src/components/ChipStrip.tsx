@@ -1,10 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { useMeasuredWidth } from '../hooks';
 import { borderWidths, createStyles, radii, sizes, spacing } from '../theme';
-import { AppText } from './AppText';
-import type { Option } from './SegmentedControl';
+import { OptionLabel, type Option } from './OptionLabel';
 import { Touchable } from './Touchable';
 
 interface ChipStripProps<Value> {
@@ -24,7 +22,6 @@ export function ChipStrip<Value extends string | number>({
   isCentered,
 }: ChipStripProps<Value>): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const [stripWidth, handleLayout] = useMeasuredWidth();
   const [frames, setFrames] = useState<Record<string, LayoutRectangle>>({});
@@ -49,7 +46,6 @@ export function ChipStrip<Value extends string | number>({
       >
         {options.map((option) => {
           const isSelected = option.value === value;
-          const color = isSelected ? 'textOnAccent' : 'textSecondary';
           return (
             <Touchable
               key={option.value}
@@ -62,14 +58,7 @@ export function ChipStrip<Value extends string | number>({
               }
             >
               <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <AppText variant="control" color={color}>
-                  {option.label}
-                </AppText>
-                {option.count !== undefined && (
-                  <AppText variant="count" color={color}>
-                    {t('number', { value: option.count })}
-                  </AppText>
-                )}
+                <OptionLabel option={option} isSelected={isSelected} />
               </View>
             </Touchable>
           );

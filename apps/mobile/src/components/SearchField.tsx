@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { borderWidths, createStyles, radii, sizes, spacing, useTheme } from '../theme';
+import { View, type TextInput } from 'react-native';
+import { borderWidths, createStyles, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
+import { PlainInput } from './PlainInput';
 import { Touchable } from './Touchable';
 
 export interface SearchFieldProps {
@@ -18,7 +19,6 @@ export function SearchField({
   ...inputProps
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -31,7 +31,7 @@ export function SearchField({
   return (
     <View style={[styles.field, isFocused && styles.focusedField]}>
       <Icon name="search" color={isFocused ? 'accentText' : 'textTertiary'} />
-      <TextInput
+      <PlainInput
         {...inputProps}
         ref={inputRef}
         role="searchbox"
@@ -39,15 +39,8 @@ export function SearchField({
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        autoCapitalize="none"
         autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        disableFullscreenUI
         returnKeyType="search"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.textTertiary}
-        selectionColor={colors.accent}
         style={styles.input}
       />
       {value !== '' && (
@@ -59,7 +52,7 @@ export function SearchField({
   );
 }
 
-const useStyles = createStyles(({ colors, typography }) => ({
+const useStyles = createStyles(({ colors }) => ({
   field: {
     minHeight: sizes.field,
     flexDirection: 'row',
@@ -71,17 +64,11 @@ const useStyles = createStyles(({ colors, typography }) => ({
     backgroundColor: colors.surface,
   },
   focusedField: { borderColor: colors.accent },
-  // No line height: iOS shifts the text of a single-line input that has one.
   input: {
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
     padding: spacing.sm,
-    fontFamily: typography.input.fontFamily,
-    fontSize: typography.input.fontSize,
-    color: colors.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   clearButton: { alignItems: 'center' },
 }));

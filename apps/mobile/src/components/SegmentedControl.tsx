@@ -1,18 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { borderWidths, createStyles, radii, sizes, spacing, useLayout } from '../theme';
-import { AppText } from './AppText';
+import { OptionLabel, type Option } from './OptionLabel';
 import { Touchable } from './Touchable';
 
 /** With larger text, each segment takes the width of its label and the row may wrap. */
 const MAX_EQUAL_WIDTH_SCALE = 1.15;
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  count?: number;
-}
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
@@ -30,14 +23,12 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
   const { fontScale } = useLayout();
   return (
     <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={[styles.root, style]}>
       <View style={styles.track} />
       {options.map((option) => {
         const isSelected = option.value === value;
-        const color = isSelected ? 'textOnAccent' : 'textSecondary';
         return (
           <Touchable
             key={option.value}
@@ -50,14 +41,7 @@ export function SegmentedControl<Value extends string | number>({
             style={[styles.target, fontScale <= MAX_EQUAL_WIDTH_SCALE && styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <AppText variant="control" color={color} isCentered style={styles.label}>
-                {option.label}
-              </AppText>
-              {option.count !== undefined && (
-                <AppText variant="count" color={color}>
-                  {t('number', { value: option.count })}
-                </AppText>
-              )}
+              <OptionLabel option={option} isSelected={isSelected} />
             </View>
           </Touchable>
         );
@@ -93,5 +77,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.field - TRACK_INSET,
   },
   selectedSegment: { backgroundColor: colors.accent },
-  label: { flexShrink: 1 },
 }));

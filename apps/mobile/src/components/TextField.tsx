@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
-import { borderWidths, createStyles, radii, sizes, spacing, useTheme } from '../theme';
+import { AccessibilityInfo, View, type TextInputProps } from 'react-native';
+import { borderWidths, createStyles, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { PlainInput } from './PlainInput';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -19,7 +20,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
@@ -32,16 +32,9 @@ export function TextField({
           {label}
         </AppText>
       )}
-      <TextInput
+      <PlainInput
         accessibilityLabel={label}
-        autoCapitalize="none"
-        autoCorrect={false}
-        spellCheck={false}
-        disableFullscreenUI
         submitBehavior="submit"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.textTertiary}
-        selectionColor={colors.accent}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -56,7 +49,7 @@ export function TextField({
   );
 }
 
-const useStyles = createStyles(({ colors, typography }) => ({
+const useStyles = createStyles(({ colors }) => ({
   root: { gap: spacing.sm },
   input: {
     minHeight: sizes.field,
@@ -65,11 +58,6 @@ const useStyles = createStyles(({ colors, typography }) => ({
     borderWidth: borderWidths.outline,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-    fontFamily: typography.input.fontFamily,
-    fontSize: typography.input.fontSize,
-    color: colors.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },

@@ -35,3 +35,4 @@ export * from './WordRow';
 export type { IconName } from './icons';
 export * from './useOpenExternalUrl';
 export * from './useShareText';
+export type { Option } from './OptionLabel';
