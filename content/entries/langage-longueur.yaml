@@ -79,7 +79,7 @@
       example: L'enquête l'a lavé de tout soupçon.
       synonyms: [blanchir, disculper, innocenter]
   analogies:
-    produits pour laver: [savon, lessive, shampoing, détergent, gel]
+    produits pour laver: [savon, lessive, shampooing, détergent, gel]
     gestes du lavage: [tremper, savonner, frotter, rincer, essorer, sécher]
 - lemma: leçon
   category: n.f.
