@@ -6,10 +6,7 @@ import { returnToForeground, signIn, starWord, submitCode, submitEmail } from '.
 const EMPTY_MESSAGE = 'Aucun favori — touchez l’étoile pour en ajouter';
 const createEmail = () => `${randomUUID()}@example.com`;
 
-test('acceptance check 8: a starred expression is listed, and a swipe deletes it', async ({
-  app,
-  page,
-}) => {
+test('check 8: a starred expression is listed, and a swipe deletes it', async ({ app, page }) => {
   await app.launch();
   await app.getTab('Favoris').click();
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
@@ -26,7 +23,7 @@ test('acceptance check 8: a starred expression is listed, and a swipe deletes it
   await expect(app.getButton(/^perdre pied,/)).toBeInViewport({ ratio: 1 });
 });
 
-test('acceptance check 11: a favourite added on one device appears on the other', async ({
+test('check 11: a favourite added on one device appears on the other', async ({
   app,
   browser,
   previewUrl,
@@ -58,10 +55,7 @@ test('acceptance check 11: a favourite added on one device appears on the other'
   await otherContext.close();
 });
 
-test('acceptance check 12: a lookup at the history limit prunes the oldest entry', async ({
-  app,
-  page,
-}) => {
+test('check 12: a lookup at the history limit prunes the oldest entry', async ({ app, page }) => {
   await app.launch();
   await app.executeUserSql(`
     WITH RECURSIVE numbers(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < 100)

@@ -18,7 +18,7 @@ const markdown = new MarkdownIt()
 
 /** React Native cannot raise a span, so superscripts become Unicode modifier letters. */
 function raiseText(text: string): string {
-  return text.replace(/./gu, (character) => {
+  return text.normalize('NFD').replace(/\P{M}/gu, (character) => {
     const raised = SUPERSCRIPT_CHARACTERS[BASELINE_CHARACTERS.indexOf(character)];
     if (!raised)
       throw new Error(`Character "${character}" of superscript "${text}" has no raised form`);
