@@ -1,6 +1,6 @@
 import { normalizeText, tokenizeText } from '@lutrin/lexicon';
 import { listSenses } from '../lexicon/sections';
-import type { LexiconEntry } from '../lexicon/types';
+import type { LexiconEntry, LexiconSense } from '../lexicon/types';
 
 const CONTENT_PARTS_OF_SPEECH = new Set(['noun', 'verb', 'adjective']);
 const SENSITIVE_LABEL_PATTERN = /injur|vulg|racis|sexu|argot|péjor|obsc|ordur/;
@@ -8,6 +8,7 @@ const SENSITIVE_DEFINITION_PATTERN =
   /sexu|sexe|prostitu|génita|pénis|vagin|\banus|coït|excrément|\brace\b|nègre|\bjui[fv]|\bnazi|suicid|\bviol\b|pédo|cocu|cannabis|débauch|érotiq/i;
 const CROSS_REFERENCE_PATTERN =
   /^(?:variante|synonyme|autre (?:nom|orthographe)|diminutif|abréviation|apocope|féminin|pluriel|participe|ellipse|voir|se dit|il se dit|définition|nom (?:usuel|vulgaire|donné|vernaculaire)|terme|qualifie|s’emploie|utilisé|sert)\b|\b(?:ce|cet|cette|ces|même|susdit) (?:mot|sens|verbe|action|nom)\b|[→()[\]:]/i;
+const MAIN_SENSE_COUNT = 3;
 const MIN_SHARED_PREFIX_LENGTH = 4;
 
 /** A single lower-case noun, verb or adjective. */
@@ -17,14 +18,23 @@ export function isContentWord({ kind, partOfSpeech, lemma }: LexiconEntry): bool
   );
 }
 
-/** The app may show the word unasked: its main sense can offend nobody. */
-export function canVolunteer(entry: LexiconEntry): boolean {
-  const [sense] = listSenses(entry);
-  if (!sense || entry.isOffensive || sense.isOffensive) return false;
-  const texts = [sense.definition, ...sense.examples.map(({ text }) => text)];
+function isSensitive({ isOffensive, labels, definition }: LexiconSense): boolean {
   return (
-    !sense.labels.some((label) => SENSITIVE_LABEL_PATTERN.test(label)) &&
-    !texts.some((text) => SENSITIVE_DEFINITION_PATTERN.test(text))
+    isOffensive ||
+    labels.some((label) => SENSITIVE_LABEL_PATTERN.test(label)) ||
+    SENSITIVE_DEFINITION_PATTERN.test(definition)
+  );
+}
+
+/** The app may show the word unasked: neither its main senses nor the example shown can offend. */
+export function canVolunteer(entry: LexiconEntry): boolean {
+  // The order of unedited senses is less sure, so more of them count as main.
+  const mainSenses = listSenses(entry).slice(0, entry.edited ? 1 : MAIN_SENSE_COUNT);
+  const examples = mainSenses[0]?.examples ?? [];
+  return (
+    !entry.isOffensive &&
+    !mainSenses.some(isSensitive) &&
+    !examples.some(({ text }) => SENSITIVE_DEFINITION_PATTERN.test(text))
   );
 }
 
