@@ -8,6 +8,11 @@ const SENSITIVE_DEFINITION_PATTERN =
   /sexu|sexe|prostitu|génita|pénis|vagin|\banus|coït|excrément|\brace\b|nègre|\bjui[fv]|\bnazi|suicid|\bviol\b|pédo|cocu|cannabis|débauch|érotiq/i;
 const CROSS_REFERENCE_PATTERN =
   /^(?:variante|synonyme|autre (?:nom|orthographe)|diminutif|abréviation|apocope|féminin|pluriel|participe|ellipse|voir|se dit|il se dit|définition|nom (?:usuel|vulgaire|donné|vernaculaire)|terme|qualifie|s’emploie|utilisé|sert)\b|\b(?:ce|cet|cette|ces|même|susdit) (?:mot|sens|verbe|action|nom)\b|[→()[\]:]/i;
+/** Insults and coarse words that the sources leave unlabelled. */
+const UNLABELLED_SENSITIVE_LEMMAS = new Set(
+  `bigle castrer châtrer cornard diarrhée étron gâteux gavache gonze goton guilledou keum lascivité
+  lubricité maritorne neuneu pétage poivrote reuf romanichel stéatopyge youyou`.split(/\s+/),
+);
 const MAIN_SENSE_COUNT = 3;
 const MIN_SHARED_PREFIX_LENGTH = 4;
 
@@ -33,6 +38,7 @@ export function canVolunteer(entry: LexiconEntry): boolean {
   const examples = mainSenses[0]?.examples ?? [];
   return (
     !entry.isOffensive &&
+    !UNLABELLED_SENSITIVE_LEMMAS.has(entry.lemma) &&
     !mainSenses.some(isSensitive) &&
     !examples.some(({ text }) => SENSITIVE_DEFINITION_PATTERN.test(text))
   );
