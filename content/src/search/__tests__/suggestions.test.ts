@@ -84,3 +84,12 @@ it('prefers a likely error to a slightly more frequent word', async () => {
   ]);
   expect(await listSuggestions('coline', source)).toEqual(['colline', 'copine']);
 });
+
+it('suggests a form that is too rare for the index when it is one edit away', async () => {
+  const source = createSearchDatabase([defineEntry('désherber', 'verb', 2, { désherbions: 0 })]);
+  expect(await listSuggestions('déshrbions', source)).toEqual(['désherbions → désherber']);
+});
+
+it('allows a third error in a very long word', async () => {
+  expect(await listSuggestions('philxsopjiz')).toEqual(['philosophie']);
+});

@@ -12,6 +12,9 @@ export const ERROR_COSTS = {
   transposition: 2.2,
   repeatedSyllable: 3.2,
   wrongInitial: 0.8,
+  /** Each further letter of one run of omitted or inserted letters. */
+  omissionRun: 1.2,
+  insertionRun: 1.8,
 } as const;
 
 const AZERTY_ROWS = ['azertyuiop', 'qsdfghjklm', 'wxcvbn'];
@@ -95,6 +98,15 @@ function measureCommonEnds(typed: string, word: string): [prefix: number, suffix
   return [prefix, suffix];
 }
 
+/** Returns the cost of the edit as one run of adjacent letters, if the differing parts allow it. */
+function getRunCost(typedLength: number, wordLength: number): number {
+  if (typedLength === 0 && wordLength > 1)
+    return ERROR_COSTS.omission + (wordLength - 1) * ERROR_COSTS.omissionRun;
+  if (wordLength === 0 && typedLength > 1)
+    return ERROR_COSTS.insertion + (typedLength - 1) * ERROR_COSTS.insertionRun;
+  return Infinity;
+}
+
 /**
  * Returns the Damerau–Levenshtein distance from `word` to `typed`, both normalized, with each edit
  * weighted by `ERROR_COSTS`. Only the part in which they differ is aligned.
@@ -131,5 +143,7 @@ export function getEditCost(typed: string, word: string): number {
     previousRow = row;
     row = nextRow;
   }
-  return row[omissionCosts.length]! + (typed[0] === word[0] ? 0 : ERROR_COSTS.wrongInitial);
+  const runCost = getRunCost(typed.length - start - suffixLength, omissionCosts.length);
+  const initialCost = typed[0] === word[0] ? 0 : ERROR_COSTS.wrongInitial;
+  return Math.min(row[omissionCosts.length]!, runCost) + initialCost;
 }

@@ -14,6 +14,9 @@ const MAX_SUGGESTION_COUNT = 8;
 const SHORTLIST_LENGTH = 16;
 /** The cost of the two least likely edits. */
 const MAX_COST = 2 * ERROR_COSTS.substitution + ERROR_COSTS.wrongInitial;
+/** From this length, a word stays recognizable after three unlikely edits. */
+const VERY_LONG_WORD_LENGTH = 10;
+const VERY_LONG_WORD_MAX_COST = 3 * ERROR_COSTS.insertion;
 /** Zipf scale. A form this much more frequent than the typed one may be what was meant. */
 const MIN_FREQUENCY_GAIN = 1;
 const REPEATED_SYLLABLE_PATTERN = /(.{2,4})\1/;
@@ -61,9 +64,10 @@ function shortlistCandidates(
   typed: string,
   candidates: SuggestionCandidate[],
 ): Map<string, number> {
+  const maxCost = typed.length < VERY_LONG_WORD_LENGTH ? MAX_COST : VERY_LONG_WORD_MAX_COST;
   const plausible = candidates
     .map((candidate) => ({ candidate, cost: getCandidateCost(typed, candidate) }))
-    .filter(({ cost }) => cost <= MAX_COST);
+    .filter(({ cost }) => cost <= maxCost);
   const ranked = sortByScore(
     plausible,
     ({ candidate, cost }) => SUGGESTION_WEIGHTS.frequency * candidate.frequency - cost,

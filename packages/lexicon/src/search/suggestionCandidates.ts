@@ -1,7 +1,7 @@
 import { buildJsonObject, queryJson } from '../content';
 import type { SqlDatabase } from '../content';
 import { normalizeText } from '../text';
-import { getDeletionKeys, getLetterMask, getPhoneticIndexKey } from './indexKeys';
+import { ALPHABET, getDeletionKeys, getLetterMask, getPhoneticIndexKey } from './indexKeys';
 
 export interface SuggestionCandidate {
   normalized: string;
@@ -10,12 +10,14 @@ export interface SuggestionCandidate {
   isHomophone: 0 | 1;
 }
 
-const MAX_NEIGHBOR_COUNT = 40;
+const MAX_NEIGHBOR_COUNT = 80;
 const MAX_HOMOPHONE_COUNT = 10;
 /** Preselects by frequency, less this much for each edit that the masks and lengths prove. */
-const CENTIZIPF_PER_EDIT = 250;
+const CENTIZIPF_PER_EDIT = 150;
 /** From this length, a word stays recognizable after three edits. */
 const LONG_WORD_LENGTH = 8;
+/** Bounds the lookups of single edits, of which there are 54 for each character. */
+const MAX_EDITED_LENGTH = 20;
 
 function clearLowestBits(mask: string, bitCount: number): string {
   return bitCount === 0 ? mask : clearLowestBits(`(${mask} & (${mask} - 1))`, bitCount - 1);
@@ -41,19 +43,34 @@ function buildCandidatesSql(maxEditCount: number): string {
     LIMIT ${MAX_NEIGHBOR_COUNT}`;
   const homophones = `SELECT normalized, centizipf, 1 FROM ${INDEXED_WORDS}
     ORDER BY centizipf DESC LIMIT ${MAX_HOMOPHONE_COUNT}`;
+  // The limits above favor frequent forms, so the closest forms are also looked up directly.
+  const singleEdits = `SELECT normalized, max(frequency) * 100, 0 FROM forms
+    WHERE normalized IN (SELECT value FROM json_each(?)) GROUP BY normalized`;
   const candidate = buildJsonObject({
     normalized: 'normalized',
     frequency: 'centizipf / 100.0',
     isHomophone: 'is_homophone',
   });
   return `SELECT json_group_array(${candidate}) AS json
-    FROM (SELECT * FROM (${neighbors}) UNION ALL SELECT * FROM (${homophones}))`;
+    FROM (SELECT * FROM (${neighbors}) UNION ALL SELECT * FROM (${homophones})
+      UNION ALL ${singleEdits})`;
 }
 
 const SHORT_WORD_SQL = buildCandidatesSql(2);
 const LONG_WORD_SQL = buildCandidatesSql(3);
 
-/** Returns the likeliest forms that may be a few edits from `text`, and those that sound like it. */
+/** Returns every text that is one insertion, deletion, substitution or transposition from `text`. */
+function listSingleEdits(text: string): string[] {
+  const edits: string[] = [];
+  for (let index = 0; index <= text.length; index++) {
+    const [head, tail, rest] = [text.slice(0, index), text.slice(index), text.slice(index + 1)];
+    edits.push(head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
+    for (const letter of ALPHABET) edits.push(head + letter + tail, head + letter + rest);
+  }
+  return edits;
+}
+
+/** Returns the forms one edit from `text`, the likeliest farther ones, and its homophones. */
 export async function findSuggestionCandidates(
   database: SqlDatabase,
   text: string,
@@ -67,6 +84,7 @@ export async function findSuggestionCandidates(
     typed.length,
     getDeletionKeys(typed).join(' OR '),
     getPhoneticIndexKey(text),
+    JSON.stringify(typed.length <= MAX_EDITED_LENGTH ? listSingleEdits(typed) : []),
   ]);
   return candidates ?? [];
 }

@@ -13,6 +13,8 @@ describe('getEditCost', () => {
     ['a neighboring AZERTY key', 'table', 'tzble', 'tpble'],
     ['a similar sound', 'rythme', 'rithme', 'rpthme'],
     ['a transposition', 'table', 'talbe', 'taule'],
+    ['a run of dropped letters', 'comportement', 'comptement', 'cmportment'],
+    ['a run of inserted letters', 'table', 'tamible', 'tamblie'],
     ['an error after the first letter', 'table', 'tabe', 'able'],
   ])('finds %s likelier than another error', (_name, word, likelyTypo, unlikelyTypo) => {
     expect(getEditCost(likelyTypo, word)).toBeLessThan(getEditCost(unlikelyTypo, word));
