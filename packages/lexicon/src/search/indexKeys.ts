@@ -1,6 +1,6 @@
 import { getPhoneticKey } from './phoneticKey';
 
-const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
+export const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const LETTER_BITS = new Map([...ALPHABET].map((letter, index) => [letter, 1 << index]));
 const DELETION_PREFIX_LENGTH = 7;
 /** Keys hold only letters and digits, so that FTS5 reads each as one token. */
@@ -58,21 +58,53 @@ function getLengthKey(text: string): string {
   return `length${[...text].length}`;
 }
 
-/** Returns the length, the letters and the bigrams of a normalized lemma, its two ends included. */
-export function getLemmaPatternKeys(normalized: string): string[] {
-  const letters = encodeNonLetters(normalized);
-  return [getLengthKey(normalized), ...letters, ...listBigrams(BOUNDARY + letters + BOUNDARY)];
+function getMinLengthKey(length: number): string {
+  return `minlength${length}`;
 }
 
-/** Returns the keys that every lemma matching the normalized wildcard `pattern` has. */
+/** Stands for at least `count` occurrences of `character`. */
+function getCountKey(character: string, count: number): string {
+  return `u${character.codePointAt(0)}x${count}`;
+}
+
+function countOccurrences(characters: string[], character: string): number {
+  return characters.filter((other) => other === character).length;
+}
+
+/** Multiword lemmas have their own keys, so that only a pattern with a space matches them. */
+function partitionKeys(keys: string[], text: string): string[] {
+  return [...new Set(keys)].map((key) => (text.includes(' ') ? `multiword${key}` : key));
+}
+
+/** Returns the keys of a normalized lemma. Its bigrams include its two ends. */
+export function getLemmaPatternKeys(normalized: string): string[] {
+  const keys = [
+    getLengthKey(normalized),
+    ...listBigrams(BOUNDARY + encodeNonLetters(normalized) + BOUNDARY),
+    ...[...normalized].flatMap((character, index, characters) => [
+      getMinLengthKey(index + 1),
+      getCountKey(character, countOccurrences(characters.slice(0, index + 1), character)),
+    ]),
+  ];
+  return partitionKeys(keys, normalized);
+}
+
+/**
+ * Returns keys that every lemma matching the normalized wildcard `pattern` has. A key that most
+ * lemmas share is slow to intersect, so those that the other keys imply are left out.
+ */
 export function getRequiredPatternKeys(pattern: string): string[] {
-  const keys = pattern.split(/[*?]/).flatMap((literal, index, literals) => {
-    if (literal === '') return [];
-    const text =
-      (index === 0 ? BOUNDARY : '') +
-      encodeNonLetters(literal) +
-      (index === literals.length - 1 ? BOUNDARY : '');
-    return text.length === 1 ? [text] : listBigrams(text);
-  });
-  return [...new Set(pattern.includes('*') ? keys : [...keys, getLengthKey(pattern)])];
+  const literals = pattern.split(/[*?]/);
+  const characters = [...literals.join('')];
+  const keys = `${BOUNDARY}${literals.map(encodeNonLetters).join('*')}${BOUNDARY}`
+    .split('*')
+    .flatMap(listBigrams);
+  for (const character of characters) {
+    const count = countOccurrences(characters, character);
+    if (count > 1 || literals.includes(character)) keys.push(getCountKey(character, count));
+  }
+  if (!pattern.includes('*')) keys.push(getLengthKey(pattern));
+  else if (pattern.includes('?'))
+    keys.push(getMinLengthKey([...pattern.replace(/\*/g, '')].length));
+  return partitionKeys(keys, pattern);
 }

@@ -10,7 +10,7 @@ const WILDCARD_SQL = `SELECT ${selectJsonArray(
   getEntryRowFields('e'),
   `(SELECT e.key, id, lemma, category, short_definition
     FROM wildcard_index i JOIN entries e ON e.key = i.rowid
-    WHERE wildcard_index MATCH ? AND normalized GLOB ? AND (? OR instr(normalized, ' ') = 0)
+    WHERE wildcard_index MATCH ? AND normalized GLOB ?
     ORDER BY i.rowid LIMIT ${MAX_WILDCARD_RESULT_COUNT}) e`,
   'e.key',
 )} AS json`;
@@ -24,7 +24,6 @@ export async function matchWildcard(database: SqlDatabase, pattern: string): Pro
   const rows = await queryJson<EntryRow[]>(database, WILDCARD_SQL, [
     getRequiredPatternKeys(normalized).join(' AND '),
     normalized.replace(/\[/g, '[[]').replace(/\?/g, '[^ ’-]'),
-    Number(normalized.includes(' ')),
   ]);
   return rows ?? [];
 }
