@@ -33,6 +33,12 @@ it('tolerates one absent word in a longer description', async () => {
   expect(await listLemmas('peur panique des araignées')).toEqual(['arachnophobie', 'phobie']);
 });
 
+it('runs the strict and the relaxed query in one round trip', async () => {
+  database.roundTripCount = 0;
+  await listLemmas('peur panique des araignées');
+  expect(database.roundTripCount).toBe(1);
+});
+
 it('lists a lemma once, with the definition that matched', async () => {
   expect(await searchByMeaning(database, 'petit du cheval')).toMatchObject([
     { lemma: 'poulain', definition: expect.stringContaining('cheval') },
