@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { iconSizes, useTheme, type ColorName } from '../theme';
 import { ICONS, type IconName } from './icons';
@@ -10,7 +10,7 @@ interface IconProps {
   fill?: ColorName;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 'md',
   color = 'textSecondary',
@@ -23,4 +23,4 @@ export function Icon({
       <Glyph size={iconSizes[size]} color={colors[color]} fill={colors[fill]} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { EntryRow } from '@lutrin/lexicon';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, QueryView, SectionLabel, StateView, VirtualList } from '../../components';
 import type { ResultItem } from './resultItems';
@@ -10,7 +10,8 @@ import { useSearchResults, type SearchResults } from './useSearchResults';
 interface ResultListProps {
   query: string;
   selectedId?: number;
-  onSelect(row: EntryRow): void;
+  /** Receives the query that found `row`, so that the callback need not change with each query. */
+  onSelect(row: EntryRow, query: string): void;
 }
 
 export const ResultList = memo(function ResultList({
@@ -24,7 +25,7 @@ export const ResultList = memo(function ResultList({
   );
 });
 
-function LoadedResults({
+const LoadedResults = memo(function LoadedResults({
   query,
   items,
   error,
@@ -36,6 +37,7 @@ function LoadedResults({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
+  const selectRow = useCallback((row: EntryRow) => onSelect(row, query), [onSelect, query]);
 
   if (error)
     return (
@@ -58,11 +60,11 @@ function LoadedResults({
               row={item.row}
               query={item.section === 'results' ? query : ''}
               isSelected={item.row.id === selectedId}
-              onSelect={onSelect}
+              onSelect={selectRow}
             />
           )}
         </Column>
       )}
     />
   );
-}
+});

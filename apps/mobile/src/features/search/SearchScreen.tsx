@@ -25,13 +25,13 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   }, [dispatch, route.params]);
 
   const openEntry = useCallback(
-    ({ id, matchedForm }: EntryRow) => {
-      const params = { entryId: id, query: searchedQuery, matchedForm: matchedForm ?? undefined };
+    ({ id, matchedForm }: EntryRow, resultQuery = '') => {
+      const params = { entryId: id, query: resultQuery, matchedForm: matchedForm ?? undefined };
       Keyboard.dismiss();
       dispatch(setSelection(params));
       if (!isSplit) navigation.push('Summary', params);
     },
-    [dispatch, isSplit, navigation, searchedQuery],
+    [dispatch, isSplit, navigation],
   );
 
   const detail = useMemo(

@@ -3,6 +3,7 @@ import { extendContent, selectKey } from '../../../../test/extendedContent';
 import { TEST_CONTENT_PATH } from '../../../../test/paths';
 import { pressControl, renderApp, typeQuery } from '../../../../test/renderApp';
 import { openSqliteFile } from '../../../../test/sqliteFile';
+import * as resultItems from '../resultItems';
 
 /** Services whose content reads that mention `word` first wait for `gate`. */
 function gateReads(word: string, gate: () => Promise<void>) {
@@ -37,6 +38,18 @@ test.each([
   await renderApp();
   typeQuery(query);
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('the listed rows do not re-render while the next query is pending', async () => {
+  const gate = jest.fn(() => new Promise<void>(() => {}));
+  await renderApp(gateReads('table', gate));
+  typeQuery('forclos');
+  await screen.findByLabelText('forclos → forclore, verbe');
+  const findMatchRange = jest.spyOn(resultItems, 'findMatchRange');
+  typeQuery('table');
+  await waitFor(() => expect(gate).toHaveBeenCalled());
+  expect(findMatchRange).not.toHaveBeenCalled();
+  findMatchRange.mockRestore();
 });
 
 test('a slow query never overwrites a newer one', async () => {
