@@ -3,10 +3,15 @@ import type { ResolvedSource, SourceName } from '../sources/types';
 
 export type Row = Record<string, string | number | boolean | null>;
 
+interface Insertion {
+  columns: string[];
+  statement: Statement;
+}
+
 /** Inserts rows, and stores each shared text once. */
 export class ContentWriter {
   readonly database: Database;
-  private readonly statements = new Map<string, Statement>();
+  private readonly insertions = new Map<string, Insertion>();
   private readonly sourceKeys = new Map<SourceName, number>();
   private readonly headingKeys = new Map<string, number>();
   private readonly sentenceKeys = new Map<string, number>();
@@ -25,19 +30,10 @@ export class ContentWriter {
 
   /** The properties of `row` are column names. Returns the rowid, in a table that has one. */
   insertRow(table: string, row: Row): number {
-    const columns = Object.keys(row);
-    const target = `${table} (${columns.join()})`;
-    let statement = this.statements.get(target);
-    if (!statement) {
-      statement = this.database.prepare(
-        `INSERT INTO ${target} VALUES (${columns.map(() => '?').join()})`,
-      );
-      this.statements.set(target, statement);
-    }
     const values = Object.values(row).map((value) =>
       typeof value === 'boolean' ? Number(value) : value,
     );
-    return Number(statement.run(values).lastInsertRowid);
+    return Number(this.obtainStatement(table, Object.keys(row)).run(...values).lastInsertRowid);
   }
 
   getSourceKey(name: SourceName): number {
@@ -56,6 +52,20 @@ export class ContentWriter {
 
   internCitation(author: string, work: string): number {
     return this.internRow(this.citationKeys, `${author}\n${work}`, 'citations', { author, work });
+  }
+
+  /** Keeps each table's last statement, since building a cache key for each row is slow. */
+  private obtainStatement(table: string, columns: string[]): Statement {
+    const last = this.insertions.get(table);
+    const isReusable =
+      last?.columns.length === columns.length &&
+      columns.every((column, index) => column === last.columns[index]);
+    if (isReusable) return last.statement;
+    const statement = this.database.prepare(
+      `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+    );
+    this.insertions.set(table, { columns, statement });
+    return statement;
   }
 
   private internRow(keys: Map<string, number>, identity: string, table: string, row: Row): number {

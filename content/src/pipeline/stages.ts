@@ -6,10 +6,11 @@ import { writeEtymologies } from '../entries/writeEtymologies';
 import { writeExpressions } from '../expressions/writeExpressions';
 import { writeFamilies } from '../families/writeFamilies';
 import { writeUsageNotes } from '../usage-notes/writeUsageNotes';
+import { writeGuides } from '../guides/writeGuides';
 import { listProperNouns } from '../proper-nouns/listProperNouns';
 import { writeQuotations } from '../quotations/writeQuotations';
 import { writeRelations } from '../relations/writeRelations';
-import { writeSearchIndexes } from '../search/writeSearchIndexes';
+import { startSearchIndexing } from '../search/startSearchIndexing';
 import { writeTimelines } from '../timelines/writeTimelines';
 import type { ProperNounProvider, Stage } from './types';
 
@@ -20,6 +21,7 @@ export const PROPER_NOUN_PROVIDERS: ProperNounProvider[] = [listProperNouns];
 export const STAGES: Stage[] = [
   { name: 'entries', run: writeEntries },
   { name: 'definitions', run: writeDefinitions },
+  { name: 'search', run: startSearchIndexing },
   { name: 'etymologies', run: writeEtymologies },
   { name: 'expressions', run: writeExpressions },
   { name: 'families', run: writeFamilies },
@@ -27,8 +29,8 @@ export const STAGES: Stage[] = [
   { name: 'timelines', run: writeTimelines },
   { name: 'quotations', run: writeQuotations },
   { name: 'cooccurrences', run: writeCooccurrences },
+  { name: 'guides', run: writeGuides },
   { name: 'usage-notes', run: writeUsageNotes },
-  { name: 'search', run: writeSearchIndexes },
   { name: 'discoveries', run: writeDiscoveries },
 ];
 

@@ -17,9 +17,12 @@ export interface StageContext extends BuildInputs {
   writer: ContentWriter;
 }
 
+/** Completes work that a stage left running in the background. It is called after the last stage. */
+export type StageFinalizer = () => Promise<void>;
+
 export interface Stage {
   name: string;
-  run: (context: StageContext) => void | Promise<void>;
+  run: (context: StageContext) => void | Promise<void> | StageFinalizer;
 }
 
 export interface ProperNounInputs extends BuildInputs {

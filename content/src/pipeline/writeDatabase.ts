@@ -4,7 +4,7 @@ import { loadLexicon } from '../lexicon/loadLexicon';
 import type { ResolvedSource } from '../sources/types';
 import { ContentWriter } from './ContentWriter';
 import { PROPER_NOUN_PROVIDERS } from './stages';
-import type { BuildInputs, Stage } from './types';
+import type { BuildInputs, Stage, StageFinalizer } from './types';
 
 const PAGE_CACHE_KIBIBYTES = 200_000;
 
@@ -25,10 +25,13 @@ export async function writeDatabase(
     database.exec(CONTENT_SCHEMA);
     database.exec('BEGIN');
     const writer = new ContentWriter(database, sources);
+    const finalizers: StageFinalizer[] = [];
     for (const [index, stage] of stages.entries()) {
       inputs.log(`Stage ${index + 1}/${stages.length}: ${stage.name}`);
-      await stage.run({ ...inputs, lexicon, writer });
+      const finalizer = await stage.run({ ...inputs, lexicon, writer });
+      if (finalizer) finalizers.push(finalizer);
     }
+    for (const finalize of finalizers) await finalize();
     database.exec('COMMIT');
     inputs.log('Compacting the database');
     database.prepare('VACUUM INTO ?').run(databasePath);

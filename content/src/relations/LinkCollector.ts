@@ -1,10 +1,11 @@
 import maxBy from 'lodash/maxBy';
+import type { PartOfSpeech } from '@lutrin/lexicon';
 import { PRONOMINAL_VERB_CATEGORY } from '../lexicon/categories';
 import type { LexiconEntry } from '../lexicon/types';
 import type { SourceName } from '../sources/types';
 import { EVIDENCE, LinkGraph } from './LinkGraph';
 import type { ThesaurusList } from './networks/readThesaurus';
-import type { NetworkLink, NetworkWord } from './networks/types';
+import type { NetworkLink } from './networks/types';
 import type { Term } from './TermIndex';
 import type { SenseRelation, Vocabulary } from './types';
 
@@ -53,8 +54,12 @@ export class LinkCollector {
   }
 
   addNetworkLinks(links: NetworkLink[]): void {
+    const { terms } = this.vocabulary;
     for (const { origin, target, source } of links) {
-      const pair = this.resolvePair(origin, target);
+      const pair = this.selectPair(
+        terms.findTerms(origin.text, origin.partOfSpeech),
+        terms.findTerms(target.text, target.partOfSpeech),
+      );
       const evidence = source === 'rl-fr' ? EVIDENCE.lexicalNetwork : EVIDENCE.jeuxDeMots;
       if (pair) this.graph.addEvidence(...pair, evidence, source);
     }
@@ -62,8 +67,10 @@ export class LinkCollector {
 
   addThesaurus(lists: ThesaurusList[]): void {
     for (const { headword, partOfSpeech, words } of lists) {
+      const origins = this.findThesaurusTerms(headword, partOfSpeech);
+      if (origins.length === 0) continue;
       for (const text of words) {
-        const pair = this.resolvePair({ text: headword, partOfSpeech }, { text }, true);
+        const pair = this.selectPair(origins, this.findThesaurusTerms(text));
         if (pair) this.graph.addEvidence(...pair, EVIDENCE.thesaurus, 'grammalecte-lexicon');
       }
     }
@@ -74,18 +81,10 @@ export class LinkCollector {
     if (pair) this.graph.addEvidence(...pair, evidence, source);
   }
 
-  /** With `omitsPronouns`, "moquer" may stand for "se moquer". */
-  private resolvePair(
-    origin: NetworkWord,
-    target: NetworkWord,
-    omitsPronouns = false,
-  ): [Term, Term] | undefined {
+  /** The thesaurus omits pronouns: "moquer" may stand for "se moquer". */
+  private findThesaurusTerms(word: string, partOfSpeech?: PartOfSpeech): Term[] {
     const { terms } = this.vocabulary;
-    const [origins = [], targets = []] = [origin, target].map(({ text, partOfSpeech }) => {
-      const candidates = terms.findTerms(text, partOfSpeech);
-      return omitsPronouns ? candidates.flatMap(({ entry }) => terms.listTerms(entry)) : candidates;
-    });
-    return this.selectPair(origins, targets);
+    return terms.findTerms(word, partOfSpeech).flatMap(({ entry }) => terms.listTerms(entry));
   }
 
   /** Among homographs of one category, prefers the pair that the graph supports, then the most frequent. */

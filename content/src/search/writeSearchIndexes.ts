@@ -3,7 +3,6 @@ import { SEARCH_SCHEMA } from '@lutrin/lexicon';
 import { writeLemmaIndexes } from './writeLemmaIndexes';
 import { writeMeaningIndex } from './writeMeaningIndex';
 import { writeSuggestionIndex } from './writeSuggestionIndex';
-import type { StageContext } from '../pipeline/types';
 
 const FULL_TEXT_TABLES = [
   'wildcard_index',
@@ -17,7 +16,7 @@ function mergeSegments(database: Database, table: string): void {
 }
 
 /** Derives the search indexes from the tables `entries`, `forms` and `senses`. */
-export function writeSearchIndexes({ writer: { database } }: StageContext): void {
+export function writeSearchIndexes(database: Database): void {
   database.exec(SEARCH_SCHEMA);
   writeLemmaIndexes(database);
   writeSuggestionIndex(database);

@@ -34,7 +34,7 @@ export function createSearchDatabase(entries: EntryFixture[]): SearchDatabase {
     entries: entries.toSorted((first, second) => (second.frequency ?? 0) - (first.frequency ?? 0)),
   });
   writeDefinitions(context);
-  writeSearchIndexes(context);
+  writeSearchIndexes(context.writer.database);
   return {
     roundTripCount: 0,
     async getAll<Row>(sql: string, parameters: SqlValue[] = []) {

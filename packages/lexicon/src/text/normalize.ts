@@ -2,9 +2,12 @@ const APOSTROPHE_PATTERN = /['’‘ʼ`´′]/g;
 const HYPHEN_PATTERN = /[‐‑‒–—]/g;
 const INVISIBLE_PATTERN = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+const CLEAN_TEXT_PATTERN = /^[A-Za-zÀ-ÿŒœ’-]+(?: [A-Za-zÀ-ÿŒœ’-]+)*$/;
+const NORMALIZED_WORD_PATTERN = /^[a-z]+$/;
 
 /** Unifies what keyboards type differently, and keeps case and accents. */
 export function cleanText(text: string): string {
+  if (CLEAN_TEXT_PATTERN.test(text)) return text;
   return text
     .replace(INVISIBLE_PATTERN, '')
     .normalize('NFC')
@@ -16,6 +19,7 @@ export function cleanText(text: string): string {
 
 /** Returns the comparison key of `text`: lower case, no accents, no ligatures. */
 export function normalizeText(text: string): string {
+  if (NORMALIZED_WORD_PATTERN.test(text)) return text;
   return cleanText(text)
     .toLowerCase()
     .normalize('NFD')
