@@ -1,0 +1,3 @@
+- lemma: envelopper_skip
+  category: v.
+  senses:
