@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '..';
 import { createFakeServices } from '../../../test/fakeServices';
 import { openWord, pressControl, renderApp } from '../../../test/renderApp';
@@ -6,6 +6,7 @@ import { InsufficientSpaceError } from '../../services';
 
 async function openLink(url: string) {
   const { subscribeToLinks } = await renderApp();
+  await waitFor(() => expect(subscribeToLinks).toHaveBeenCalled());
   await act(async () => jest.mocked(subscribeToLinks).mock.lastCall![0](url));
 }
 

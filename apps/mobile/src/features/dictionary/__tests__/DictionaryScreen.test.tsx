@@ -76,8 +76,8 @@ test('the history shows the dated spellings', async () => {
 
 test('the anagrams list the words with the same letters', async () => {
   await renderApp();
-  await openDictionary('signe', 'Anagrammes');
-  expect(screen.getByRole('button', { name: /^singe/ })).toBeOnTheScreen();
+  await openDictionary('carte', 'Anagrammes');
+  expect(screen.getByRole('button', { name: /^trace/ })).toBeOnTheScreen();
 });
 
 test('a long page mounts only its first rows', async () => {
