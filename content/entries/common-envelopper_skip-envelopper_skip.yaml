@@ -1,3 +1,0 @@
-- lemma: envelopper_skip
-  category: v.
-  senses:
