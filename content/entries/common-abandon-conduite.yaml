@@ -472,6 +472,7 @@
       synonyms: [chauffeur, automobiliste, pilote]
     - definition: Corps qui laisse passer la chaleur ou l'électricité.
       example: Le cuivre est un bon conducteur.
+      labels: [au masculin]
       antonyms: [isolant]
 - lemma: conduite
   category: n.f.

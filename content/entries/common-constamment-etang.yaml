@@ -296,7 +296,7 @@
   senses:
     - definition: Action de marquer une différence.
       example: Faites la distinction entre ces deux notions.
-      synonyms: [différence, départ (sout.)]
+      synonyms: [différence]
       antonyms: [confusion]
     - definition: Marque d'honneur.
       example: Elle a reçu une haute distinction.

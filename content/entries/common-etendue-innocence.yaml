@@ -333,6 +333,7 @@
       synonyms: [mentor, maître, conseiller]
     - definition: Ouvrage de renseignements pratiques.
       example: J'ai acheté un guide de jardinage.
+      labels: [au masculin]
       synonyms: [manuel, mémento]
 - lemma: habitation
   category: n.f.

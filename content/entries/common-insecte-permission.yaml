@@ -89,6 +89,7 @@
       example: Ce roman a conquis de nombreux lecteurs.
     - definition: Appareil qui restitue des données enregistrées.
       example: Insérez la carte dans le lecteur.
+      labels: [au masculin]
 - lemma: légume
   category: n.m.
   etymology: Du latin legumen.
