@@ -79,6 +79,12 @@ export async function buildContent(options: BuildOptions): Promise<BuildResult> 
   const warnings = failures.map(({ name, reason }) => `Source "${name}" is unavailable: ${reason}`);
   if (isStrict && warnings.length > 0) throw new Error(warnings.join('\n'));
   for (const warning of warnings) log(`Warning: ${warning}`);
+  if (warnings.length > 0) {
+    log(
+      `Warning: the dictionaries will be partial. Missing sources: ${warnings.length}. ` +
+        `CONTENT_MIRROR_DIR (${mirrorDirectory}) can supply their archives.`,
+    );
+  }
 
   const version = computeVersion(sources, stages, textDirectory);
   const current = readCurrentMetadata(outputPath);
