@@ -12,6 +12,7 @@ import {
   areSuffixAlternates,
   canJoinFamily,
   createWordProfile,
+  hasUnrelatedEtymon,
   isLearnedDerivative,
 } from './wordProfiles';
 import type { WordProfile } from './wordProfiles';
@@ -126,6 +127,12 @@ export class DerivationFinder {
           return { base, derivative, source: profile.source };
         }),
     );
+  }
+
+  contradictsEtymologies({ base, derivative }: Derivation): boolean {
+    const baseProfile = this.profiles.get(base);
+    const profile = this.profiles.get(derivative);
+    return Boolean(profile && baseProfile && hasUnrelatedEtymon(profile, baseProfile));
   }
 
   private listMentions(

@@ -85,3 +85,14 @@ export function areSuffixAlternates(first: WordProfile, second: WordProfile): bo
   );
   return hasSuffixes && first.definitionWords.some((word) => second.definitionWords.includes(word));
 }
+
+/** True when a word only looks like a prefixed `base`: "établir" (stabilire) and "table" (tabula). */
+export function hasUnrelatedEtymon(derivative: WordProfile, base: WordProfile): boolean {
+  if (derivative.spelling.indexOf(base.stem) <= 0) return false;
+  if (derivative.latinSpellings.length === 0 || base.latinStems.length === 0) return false;
+  return !base.latinStems.some((stem) =>
+    derivative.latinSpellings.some((spelling) =>
+      spelling.includes(stem.slice(0, MINIMUM_LATIN_STEM_LENGTH)),
+    ),
+  );
+}

@@ -21,7 +21,7 @@ export function writeFamilies({ lexicon, writer, sources }: StageContext): void 
     ...finder.listLearnedDerivations(),
     ...finder.listRelatedDerivations(),
     ...finder.listAlternations(),
-  ];
+  ].filter((derivation) => !finder.contradictsEtymologies(derivation));
   for (const derivation of statedDerivations) forest.addDerivation(derivation);
   for (const derivation of inferredDerivations)
     forest.addDerivation(derivation, MAXIMUM_INFERRED_SUBTREE_SIZE);

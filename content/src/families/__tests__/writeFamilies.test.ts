@@ -80,3 +80,12 @@ test('a family stops growing at its maximum size', () => {
     MAXIMUM_FAMILY_SIZE,
   );
 });
+
+test('a word that only looks prefixed stays apart when the Latin etymons differ', () => {
+  expect(
+    buildTrees([
+      createWord('table', 'Sens.', { etymology: 'Du latin tabula.' }),
+      createWord('établir', 'Fixer comme une table.', { etymology: 'Du latin stabilire.' }),
+    ]),
+  ).toEqual([]);
+});
