@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -26,15 +26,16 @@ interface SwipeCardProps {
   children: ReactNode;
 }
 
-export function SwipeCard({ exitDirection, onSwipe, children }: SwipeCardProps): ReactElement {
+export function SwipeCard({ exitDirection, onSwipe, children }: SwipeCardProps): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const offset = useSharedValue(0);
   const opacity = useSharedValue(1);
+  const [hasExited, setHasExited] = useState(false);
 
   useEffect(() => {
     if (!exitDirection) return;
-    opacity.set(withTiming(0, EXIT_TIMING));
+    opacity.set(withTiming(0, EXIT_TIMING, () => scheduleOnRN(setHasExited, true)));
     if (!isMotionReduced)
       offset.set(
         withTiming(exitDirection === 'next' ? -EXIT_DISTANCE : EXIT_DISTANCE, EXIT_TIMING),
@@ -64,6 +65,7 @@ export function SwipeCard({ exitDirection, onSwipe, children }: SwipeCardProps):
     ],
   }));
 
+  if (hasExited) return null;
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View
