@@ -15,7 +15,7 @@
   senses:
     - definition: Qui existe en grande quantité.
       example: La nourriture était abondante.
-      synonyms: [copieux, généreux, plantureux]
+      synonyms: [copieux, plantureux]
       antonyms: [rare, maigre]
 - lemma: aborder
   category: v.
@@ -27,7 +27,6 @@
     - definition: Aller vers quelqu'un pour lui parler.
       example: Un inconnu m'a abordé dans la rue.
       synonyms: [accoster, interpeller, approcher]
-      antonyms: [éviter]
     - definition: Atteindre le rivage.
       example: Le voilier aborda dans une crique.
       synonyms: [accoster]
@@ -47,7 +46,7 @@
   senses:
     - definition: Protéger des intempéries ou d'un danger.
       example: La haie abrite le potager du vent.
-      synonyms: [protéger, préserver, garantir]
+      synonyms: [protéger, préserver]
     - definition: Servir de lieu d'accueil à.
       example: Ce château abrite un musée.
       synonyms: [accueillir, héberger, renfermer]
@@ -57,7 +56,7 @@
   senses:
     - definition: Laisser pénétrer et retenir en soi.
       example: Le sable absorbe l'eau.
-      synonyms: [boire, pomper, éponger]
+      synonyms: [boire, pomper]
       antonyms: [rejeter]
     - definition: Manger ou boire.
       example: Le malade n'a rien absorbé depuis hier.
@@ -115,7 +114,7 @@
       example: Elle poussa un cri aigu.
       synonyms: [perçant, strident, suraigu]
       antonyms: [grave]
-    - definition: Violent et soudain, en parlant d'un mal.
+    - definition: Vif et intense, en parlant d'une douleur.
       example: Il ressent une douleur aiguë.
       synonyms: [vif, intense, violent]
       antonyms: [sourd]
@@ -138,9 +137,9 @@
   category: adj.
   etymology: Du latin amarus.
   senses:
-    - definition: Qui a la saveur âpre du café noir ou de l'endive.
+    - definition: Qui a la saveur rude du café noir ou de l'endive.
       example: Ce sirop est très amer.
-      synonyms: [âpre, âcre]
+      synonyms: [âcre]
       antonyms: [doux]
     - definition: Qui cause ou exprime une tristesse mêlée de rancœur.
       example: Ce fut une amère déception.
@@ -179,7 +178,7 @@
       antonyms: [tiède]
     - definition: Qui brûle ou chauffe fortement.
       example: Nous marchions sous un soleil ardent.
-      synonyms: [brûlant, torride, cuisant]
+      synonyms: [brûlant, torride]
 - lemma: artificiel
   category: adj.
   etymology: Du latin artificialis.
@@ -202,7 +201,7 @@
       antonyms: [refouler]
     - definition: Porter ses désirs vers.
       example: Elle aspire à une vie plus calme.
-      synonyms: [prétendre, tendre, rêver]
+      synonyms: [tendre]
       antonyms: [renoncer]
 - lemma: associer
   category: v.
@@ -214,7 +213,7 @@
       antonyms: [dissocier]
     - definition: Faire prendre part à.
       example: Elle associe ses employés aux décisions.
-      synonyms: [intéresser, mêler]
+      synonyms: [mêler]
       antonyms: [exclure]
     - definition: S'unir pour une action commune.
       example: Ils se sont associés pour ouvrir un café.
@@ -225,11 +224,11 @@
   senses:
     - definition: Qui écoute ou regarde avec concentration.
       example: Les élèves sont attentifs.
-      synonyms: [concentré, appliqué, vigilant]
+      synonyms: [concentré, appliqué]
       antonyms: [distrait, inattentif]
     - definition: Qui veille au bien-être d'autrui.
       example: C'est un père attentif.
-      synonyms: [prévenant, dévoué, empressé]
+      synonyms: [prévenant, dévoué]
       antonyms: [négligent]
 - lemma: avérer
   category: v.
@@ -297,7 +296,7 @@
       synonyms: [définir, distinguer, marquer]
 - lemma: circuler
   category: v.
-  etymology: Du latin circulare.
+  etymology: Du latin circulari, « former un cercle ».
   senses:
     - definition: Aller et venir sur des voies ou dans un conduit.
       example: On circule mal en ville ce soir.
@@ -336,13 +335,13 @@
   senses:
     - definition: Ajouter ce qui manque à.
       example: Ce timbre complète ma collection.
-      synonyms: [achever, parachever, parfaire, enrichir]
+      synonyms: [parachever, parfaire, enrichir]
 - lemma: compromettre
   category: v.
   etymology: Du latin compromittere.
   senses:
     - definition: Mettre en danger.
-      example: La grêle a compromis la récolte.
+      example: Le mauvais temps compromet la récolte.
       synonyms: [menacer]
       antonyms: [assurer, garantir]
     - definition: Nuire à la réputation de.
@@ -373,7 +372,7 @@
   senses:
     - definition: Prendre comme aliment ou comme boisson.
       example: Nous consommons peu de viande.
-      synonyms: [manger, absorber, ingérer]
+      synonyms: [manger]
     - definition: Employer une ressource qui disparaît à l'usage.
       example: Ce moteur consomme trop d'essence.
       synonyms: [utiliser, brûler, dépenser]
@@ -470,7 +469,7 @@
   senses:
     - definition: Faire un trou en retirant de la matière.
       example: Ils ont creusé un puits.
-      synonyms: [forer, percer, excaver]
+      synonyms: [forer, percer]
       antonyms: [combler]
     - definition: Étudier plus à fond.
       example: Il faudrait creuser cette question.
@@ -488,4 +487,4 @@
       synonyms: [rencontrer, apercevoir, voir]
     - definition: Confronter des informations d'origines diverses.
       example: Un journaliste doit croiser ses sources.
-      synonyms: [recouper, confronter, comparer]
+      synonyms: [recouper, confronter]

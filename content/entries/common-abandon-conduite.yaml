@@ -7,7 +7,7 @@
       antonyms: [maintien, poursuite]
     - definition: Fait de laisser sans soin un être ou un lieu.
       example: Le jardin souffre de cet abandon.
-      synonyms: [délaissement, négligence]
+      synonyms: [délaissement]
     - definition: Détente confiante.
       example: Elle se confiait avec abandon.
       synonyms: [confiance, naturel]
@@ -18,7 +18,7 @@
   senses:
     - definition: Fait de désigner quelqu'un comme coupable.
       example: Il rejette ces accusations.
-      synonyms: [reproche, grief, allégation, imputation]
+      synonyms: [reproche, grief, allégation, imputation (sout.)]
     - definition: Partie qui réclame la condamnation dans un procès.
       example: La parole est à l'accusation.
       synonyms: [ministère public, parquet]
@@ -56,7 +56,7 @@
   senses:
     - definition: Ce que l'on mange pour vivre.
       example: Gardez les aliments au frais.
-      synonyms: [nourriture, denrée, vivres, provision]
+      synonyms: [nourriture, denrée, vivres]
   analogies:
     ce qu'il apporte: [protéine, glucide, lipide, vitamine, fibre, calorie]
     le conserver: [congeler, saler, fumer, sécher, stériliser]
@@ -94,7 +94,7 @@
   etymology: Du latin anellus.
   senses:
     - definition: Cercle de matière dure qui sert à attacher.
-      example: La barque est amarrée à un anneau.
+      example: La barque est amarrée à un anneau de fer.
       synonyms: [boucle]
     - definition: Bijou circulaire porté au doigt.
       example: Elle porte un anneau d'or.
@@ -117,7 +117,6 @@
     - definition: Envie de manger.
       example: La marche m'a donné de l'appétit.
       synonyms: [faim]
-      antonyms: [satiété]
     - definition: Vif désir de quelque chose.
       example: Son appétit de savoir est sans limites.
       labels: [figuré]
@@ -162,7 +161,7 @@
   senses:
     - definition: Raison avancée pour convaincre.
       example: Vos arguments sont solides.
-      synonyms: [raison, preuve, justification, raisonnement]
+      synonyms: [raison, preuve, raisonnement]
     - definition: Résumé de l'action d'une œuvre.
       example: L'argument du ballet tient en trois lignes.
       synonyms: [sujet, intrigue, synopsis]
@@ -187,7 +186,6 @@
       example: C'est assurément son meilleur livre.
       labels: [soutenu]
       synonyms: [certainement, incontestablement, indéniablement, sûrement]
-      antonyms: [peut-être]
 - lemma: atmosphère
   category: n.f.
   etymology: Du grec atmos, « vapeur », et sphaira, « sphère ».
@@ -228,7 +226,6 @@
   senses:
     - definition: Saison qui suit l'été et précède l'hiver.
       example: Les feuilles jaunissent en automne.
-      synonyms: [arrière-saison]
   analogies:
     ses récoltes: [vendange, châtaigne, champignon, noix, potiron, pomme]
     son temps: [brume, brouillard, pluie, bruine, gelée]
@@ -254,7 +251,7 @@
   senses:
     - definition: Assemblage de bois ou de métal qui ferme un passage.
       example: Refermez la barrière du pré.
-      synonyms: [clôture, portail, palissade]
+      synonyms: [portail]
     - definition: Ce qui sépare ou empêche.
       example: La langue n'est pas une barrière entre eux.
       labels: [figuré]
@@ -265,7 +262,7 @@
   senses:
     - definition: Long morceau de bois que l'on tient à la main.
       example: Le berger s'appuie sur son bâton.
-      synonyms: [canne, houlette, gourdin]
+      synonyms: [canne, houlette]
     - definition: Objet de forme allongée et cylindrique.
       example: Ajoutez un bâton de cannelle.
 - lemma: bénéfice
@@ -298,7 +295,7 @@
   senses:
     - definition: Liquide que l'on avale pour se désaltérer ou par plaisir.
       example: On nous servit une boisson fraîche.
-      synonyms: [breuvage, rafraîchissement, consommation]
+      synonyms: [breuvage]
     - definition: Habitude de consommer trop d'alcool.
       example: La boisson a ruiné sa santé.
       synonyms: [alcool, alcoolisme, ivrognerie]
@@ -318,7 +315,7 @@
   senses:
     - definition: Pierre qui marque une limite ou une distance.
       example: Une borne indique la fin du champ.
-      synonyms: [repère, jalon]
+      synonyms: [repère]
     - definition: Point qu'on ne doit pas dépasser.
       example: Son ambition est sans bornes.
       labels: [figuré]
@@ -331,7 +328,7 @@
   senses:
     - definition: Terre détrempée.
       example: Nous pataugions dans la boue.
-      synonyms: [gadoue (fam.), vase, fange (litt.), bourbe]
+      synonyms: [gadoue (fam.), vase, fange (litt.), bourbe (litt.)]
 - lemma: caprice
   category: n.m.
   etymology: De l'italien capriccio.
@@ -359,7 +356,7 @@
   senses:
     - definition: Souffrance morale due à un événement précis.
       example: Son départ m'a fait du chagrin.
-      synonyms: [peine, tristesse, douleur]
+      synonyms: [peine]
       antonyms: [joie]
 - lemma: charité
   category: n.f.
@@ -408,7 +405,7 @@
       antonyms: [confusion]
 - lemma: colline
   category: n.f.
-  etymology: Du latin collina.
+  etymology: Du bas latin collina.
   senses:
     - definition: Relief peu élevé, au sommet arrondi.
       example: Une chapelle se dresse sur la colline.
@@ -429,7 +426,7 @@
   category: n.f.
   etymology: Du latin comoedia.
   senses:
-    - definition: Pièce ou film destinés à faire rire.
+    - definition: Pièce de théâtre ou film qui cherche à faire rire.
       example: Nous avons vu une comédie de Molière.
       synonyms: [farce]
       antonyms: [tragédie]
@@ -442,7 +439,7 @@
   senses:
     - definition: Première partie d'une chose ou d'une durée.
       example: Reprenons depuis le commencement.
-      synonyms: [début, départ, origine]
+      synonyms: [début, départ]
       antonyms: [fin]
 - lemma: comparaison
   category: n.f.
@@ -469,7 +466,7 @@
   senses:
     - definition: Personne qui dirige un véhicule.
       example: Le conducteur a freiné à temps.
-      synonyms: [chauffeur, automobiliste, pilote]
+      synonyms: [chauffeur, automobiliste]
     - definition: Corps qui laisse passer la chaleur ou l'électricité.
       example: Le cuivre est un bon conducteur.
       labels: [au masculin]

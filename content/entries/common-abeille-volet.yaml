@@ -24,7 +24,7 @@
   senses:
     - definition: Vide à l'intérieur.
       example: Un hibou niche dans cet arbre creux.
-      synonyms: [évidé, vide]
+      synonyms: [évidé]
       antonyms: [plein]
     - definition: Pauvre de sens.
       example: Son discours est creux.
@@ -47,7 +47,6 @@
     - definition: Qui a des aptitudes naturelles.
       example: C'est une élève très douée.
       synonyms: [talentueux, brillant, capable]
-      antonyms: [médiocre]
     - definition: Qui possède par nature telle qualité.
       example: L'homme est un être doué de raison.
       synonyms: [doté, pourvu]
@@ -59,7 +58,7 @@
       example: Collez un timbre sur l'enveloppe.
     - definition: Ce qui entoure et protège.
       example: La bogue est l'enveloppe de la châtaigne.
-      synonyms: [gaine, coque, étui]
+      synonyms: [coque]
     - definition: Somme affectée à un usage.
       example: La mairie dispose d'une enveloppe d'un million.
       synonyms: [budget, crédit, dotation]
@@ -68,7 +67,7 @@
   senses:
     - definition: Dimension d'un corps entre ses deux faces.
       example: Mesurez l'épaisseur du mur.
-      synonyms: [largeur, grosseur]
+      synonyms: [largeur]
     - definition: Caractère de ce qui est dense.
       example: L'épaisseur du brouillard nous retarde.
       synonyms: [densité, opacité]
@@ -83,13 +82,11 @@
   senses:
     - definition: Construction d'où coule de l'eau.
       example: Les enfants boivent à la fontaine.
-      synonyms: [source]
 - lemma: fumée
   category: n.f.
   senses:
     - definition: Nuage de gaz et de particules qui sort d'un corps en feu.
       example: Une fumée noire monte de l'usine.
-      synonyms: [émanation, panache]
 - lemma: gouverner
   category: v.
   etymology: Du latin gubernare, « diriger un navire ».
@@ -115,7 +112,7 @@
   senses:
     - definition: Qui se produit sans délai.
       example: L'effet du médicament est immédiat.
-      synonyms: [instantané, subit]
+      synonyms: [instantané]
       antonyms: [tardif, différé]
     - definition: Que rien ne sépare de ce dont on parle.
       example: Adressez-vous à votre supérieur immédiat.
@@ -127,18 +124,17 @@
   senses:
     - definition: Fait de porter un nom sur une liste ou un registre.
       example: L'inscription au club est gratuite.
-      synonyms: [adhésion, admission, affiliation]
+      synonyms: [adhésion, affiliation]
       antonyms: [radiation]
     - definition: Texte gravé ou tracé sur une surface.
       example: L'inscription de la stèle est effacée.
-      synonyms: [épigraphe, épitaphe, légende]
+      synonyms: [épigraphe, épitaphe]
 - lemma: lame
   category: n.f.
   etymology: Du latin lamina.
   senses:
     - definition: Partie tranchante d'un outil ou d'une arme.
       example: La lame du couteau est émoussée.
-      synonyms: [tranchant, fil]
     - definition: Bande plate et mince.
       example: Une lame du parquet grince.
       synonyms: [latte, planche]
@@ -166,7 +162,7 @@
     - definition: Eau de la mer, d'un lac ou d'une rivière.
       example: Un cygne glisse sur l'onde.
       labels: [soutenu]
-      synonyms: [eau, flot]
+      synonyms: [eau, flot (litt.)]
 - lemma: paroi
   category: n.f.
   etymology: Du latin paries, « mur ».
@@ -205,7 +201,7 @@
       synonyms: [réserve, stock]
     - definition: Au pluriel, nourriture achetée pour le ménage.
       example: Elle range les provisions.
-      synonyms: [course, vivres]
+      synonyms: [vivres]
     - definition: Somme déposée pour couvrir un paiement.
       example: Il a signé un chèque sans provision.
       synonyms: [couverture]
@@ -276,7 +272,7 @@
   senses:
     - definition: Panneau mobile qui protège une fenêtre.
       example: Ferme les volets avant la nuit.
-      synonyms: [persienne, contrevent, store]
+      synonyms: [persienne, contrevent]
     - definition: Partie d'un ensemble.
       example: Le second volet de la réforme concerne l'école.
       labels: [figuré]

@@ -14,17 +14,16 @@
     - definition: Pression exercée pour forcer quelqu'un.
       example: Il a signé sous la contrainte.
       synonyms: [pression, menace]
-      antonyms: [liberté]
 - lemma: convention
   category: n.f.
   etymology: Du latin conventio.
   senses:
     - definition: Accord conclu entre des parties.
       example: Les deux États ont signé une convention.
-      synonyms: [accord, traité, pacte, contrat]
+      synonyms: [accord, traité, pacte]
     - definition: Règle admise par l'usage.
       example: Elle se moque des conventions.
-      synonyms: [convenance, usage, norme]
+      synonyms: [usage, norme]
 - lemma: conviction
   category: n.f.
   etymology: Du latin convictio.
@@ -73,7 +72,6 @@
       synonyms: [classe, catégorie, milieu]
     - definition: Protection absorbante pour les bébés.
       example: Il faut changer sa couche.
-      synonyms: [lange]
 - lemma: couloir
   category: n.m.
   senses:
@@ -138,7 +136,7 @@
   category: n.m.
   senses:
     - definition: Ce qui figure le lieu de l'action sur une scène ou un plateau.
-      example: Le rideau se lève sur un décor de palais.
+      example: Le rideau se lève sur un décor de forêt.
     - definition: Ce qui entoure quelqu'un.
       example: Ils vivent dans un décor de rêve.
       synonyms: [cadre, environnement, paysage, site]
@@ -168,7 +166,7 @@
   senses:
     - definition: Chagrin mêlé de colère, né d'une déception.
       example: Elle en a pleuré de dépit.
-      synonyms: [déception, amertume, rancœur, rage]
+      synonyms: [déception, amertume, rage]
       antonyms: [satisfaction]
 - lemma: désert
   category: n.m.
@@ -200,7 +198,7 @@
     - definition: Ce que l'on se propose d'accomplir.
       example: Il a formé le dessein de partir.
       labels: [soutenu]
-      synonyms: [projet, intention, plan]
+      synonyms: [projet]
 - lemma: destin
   category: n.m.
   senses:
@@ -235,7 +233,7 @@
   senses:
     - definition: Disposition à servir autrui sans compter.
       example: Elle soigne son père avec dévouement.
-      synonyms: [abnégation, zèle, sollicitude]
+      synonyms: [abnégation, sollicitude]
       antonyms: [égoïsme]
 - lemma: difficilement
   category: adv.
@@ -263,7 +261,7 @@
   senses:
     - definition: Étendue mesurable d'un objet.
       example: Notez les dimensions de la pièce.
-      synonyms: [mesure, taille, proportion]
+      synonyms: [mesure, taille]
     - definition: Aspect ou portée de quelque chose.
       example: Ce conflit a une dimension religieuse.
       labels: [figuré]
@@ -288,7 +286,7 @@
       antonyms: [apparition]
     - definition: Fait de cesser de vivre ou d'exister.
       example: La disparition de l'écrivain émeut le pays.
-      synonyms: [mort, décès, perte]
+      synonyms: [mort, décès]
       antonyms: [naissance]
 - lemma: distinction
   category: n.f.
@@ -320,7 +318,7 @@
   senses:
     - definition: Pièce d'étoffe aux couleurs d'un pays ou d'un groupe.
       example: Le drapeau flotte sur la mairie.
-      synonyms: [étendard, bannière, pavillon, fanion]
+      synonyms: [étendard, bannière]
 - lemma: écart
   category: n.m.
   senses:
@@ -332,14 +330,14 @@
       synonyms: [embardée]
     - definition: Manquement à une règle de conduite.
       example: On lui pardonne ses écarts de jeunesse.
-      synonyms: [incartade, frasque, faute]
+      synonyms: [incartade, frasque]
 - lemma: écho
   category: n.m.
   etymology: Du grec êkhô.
   senses:
     - definition: Répétition d'un son renvoyé par un obstacle.
       example: L'écho de nos voix emplit la grotte.
-      synonyms: [résonance, réverbération]
+      synonyms: [résonance]
     - definition: Propos que l'on rapporte.
       example: J'ai eu des échos de votre réunion.
       synonyms: [nouvelle, information]
@@ -381,14 +379,14 @@
   senses:
     - definition: Mouvement rapide qui porte en avant.
       example: Rien ne peut freiner son élan.
-      synonyms: [lancée, course, essor]
+      synonyms: [course]
     - definition: Brusque poussée d'un sentiment.
       example: Il a tout donné dans un élan de générosité.
       labels: [figuré]
       synonyms: [accès, mouvement, transport (litt.)]
     - definition: Grand cervidé du Nord, aux bois aplatis.
       example: Un élan traverse la route.
-      synonyms: [orignal]
+      synonyms: [orignal (Québec)]
 - lemma: élégance
   category: n.f.
   etymology: Du latin elegantia.
@@ -448,7 +446,6 @@
   senses:
     - definition: État d'un corps qui tient sans tomber.
       example: Il a perdu l'équilibre.
-      synonyms: [aplomb, stabilité]
       antonyms: [déséquilibre]
     - definition: Juste proportion entre des éléments opposés.
       example: Elle cherche un équilibre entre travail et loisirs.
@@ -481,7 +478,7 @@
       synonyms: [fond, nature, cœur, substance]
     - definition: Extrait aromatique d'une plante.
       example: Ajoutez une goutte d'essence de lavande.
-      synonyms: [extrait, huile, concentré]
+      synonyms: [extrait, concentré]
     - definition: Espèce d'arbre.
       example: Le chêne est une essence robuste.
       synonyms: [espèce, variété]
@@ -497,7 +494,7 @@
   senses:
     - definition: Étendue d'eau dormante, peu profonde.
       example: Des canards nagent sur l'étang.
-      synonyms: [mare, lac, bassin]
+      synonyms: [mare, bassin]
   analogies:
     ses plantes: [nénuphar, roseau, jonc, iris, saule]
     ses animaux: [carpe, grenouille, héron, libellule, canard, triton]

@@ -8,11 +8,11 @@
       antonyms: [décroître, diminuer]
     - definition: Se développer, en parlant d'une plante.
       example: L'olivier croît en terrain sec.
-      synonyms: [pousser, prospérer, venir]
+      synonyms: [pousser, prospérer]
 - lemma: cultiver
   category: v.
   senses:
-    - definition: Travailler la terre ou faire pousser des plantes.
+    - definition: Travailler la terre pour y faire pousser des plantes.
       example: Ils cultivent dix hectares.
       synonyms: [exploiter, travailler]
     - definition: Entretenir avec soin.
@@ -39,7 +39,7 @@
   senses:
     - definition: Mettre en morceaux en tirant.
       example: Elle a déchiré la lettre.
-      synonyms: [déchiqueter, lacérer]
+      synonyms: [déchiqueter]
     - definition: Diviser ou faire souffrir cruellement.
       example: La guerre civile déchire le pays.
       labels: [figuré]
@@ -59,10 +59,9 @@
   senses:
     - definition: Inviter à se mesurer à soi.
       example: Il m'a défié aux échecs.
-      synonyms: [provoquer]
     - definition: Refuser de se soumettre à.
       example: Elle défie l'autorité.
-      synonyms: [braver, narguer, affronter]
+      synonyms: [braver, narguer]
     - definition: Ne pas accorder sa confiance.
       example: Défiez-vous des apparences.
       labels: [pronominal, soutenu]
@@ -108,7 +107,7 @@
       synonyms: [dévaliser, détrousser (litt.), voler]
     - definition: Examiner un à un des documents.
       example: Elle dépouille les archives du village.
-      synonyms: [analyser, éplucher, étudier]
+      synonyms: [analyser, éplucher (fam.), étudier]
 - lemma: dérober
   category: v.
   senses:
@@ -173,7 +172,7 @@
   senses:
     - definition: Ne pas être semblable.
       example: Nos avis diffèrent sur ce point.
-      synonyms: [diverger, s'opposer, varier]
+      synonyms: [diverger, s'opposer]
       antonyms: [concorder]
     - definition: Remettre à plus tard.
       example: Il a différé son départ.
@@ -231,7 +230,7 @@
   senses:
     - definition: Donner à chacun une part.
       example: Elle distribue les rôles.
-      synonyms: [répartir, attribuer, partager]
+      synonyms: [répartir, attribuer]
     - definition: Acheminer vers les destinataires.
       example: Le facteur distribue le courrier.
       synonyms: [livrer, porter, remettre]
@@ -408,7 +407,7 @@
   senses:
     - definition: Mettre de l'argent de côté.
       example: Elle épargne pour ses études.
-      synonyms: [économiser, thésauriser (sout.)]
+      synonyms: [économiser]
       antonyms: [dépenser, gaspiller]
     - definition: Dispenser quelqu'un d'une chose pénible.
       example: Cela vous épargnera un déplacement.
@@ -416,7 +415,6 @@
       antonyms: [imposer]
     - definition: Laisser indemne.
       example: L'incendie a épargné la chapelle.
-      synonyms: [respecter, ménager]
       antonyms: [frapper]
 - lemma: épuiser
   category: v.
@@ -427,7 +425,7 @@
       antonyms: [reposer]
     - definition: Employer jusqu'au bout.
       example: Nous avons épuisé nos réserves.
-      synonyms: [consommer, vider, tarir]
+      synonyms: [consommer, vider]
       antonyms: [reconstituer]
 - lemma: essuyer
   category: v.
@@ -435,7 +433,6 @@
     - definition: Sécher ou nettoyer en frottant.
       example: Essuie la table avec ce torchon.
       synonyms: [éponger, sécher, nettoyer]
-      antonyms: [mouiller]
     - definition: Avoir à supporter quelque chose de fâcheux.
       example: L'équipe a essuyé une lourde défaite.
       labels: [figuré]
@@ -445,7 +442,7 @@
   senses:
     - definition: Répartir en couche fine ou disposer sur une surface.
       example: Étalez la confiture sur la pâte.
-      synonyms: [étendre, répartir, tartiner]
+      synonyms: [étendre, répartir]
     - definition: Montrer avec ostentation.
       example: Il aime étaler sa richesse.
       synonyms: [exhiber, afficher, exposer]
@@ -455,11 +452,11 @@
       synonyms: [échelonner, répartir, fractionner]
 - lemma: éternel
   category: adj.
-  etymology: Du latin aeternalis.
+  etymology: Du bas latin aeternalis.
   senses:
     - definition: Qui n'a pas de fin.
       example: Ils se sont juré un amour éternel.
-      synonyms: [immortel, impérissable, indestructible]
+      synonyms: [impérissable, indestructible]
       antonyms: [éphémère]
     - definition: Qui lasse à force de revenir.
       example: J'en ai assez de ses éternelles plaintes.
@@ -512,7 +509,7 @@
   senses:
     - definition: Tirer parti de.
       example: Elle a su exploiter son avantage.
-      synonyms: [utiliser, employer, valoriser]
+      synonyms: [utiliser, employer]
       antonyms: [gaspiller]
     - definition: Profiter abusivement du travail de.
       example: Ce patron exploite ses ouvriers.

@@ -3,7 +3,7 @@
   senses:
     - definition: Espace qu'occupe quelque chose.
       example: Le domaine couvre une vaste étendue.
-      synonyms: [surface, superficie, espace]
+      synonyms: [surface, superficie]
     - definition: Importance de quelque chose.
       example: On mesure l'étendue des dégâts.
       labels: [figuré]
@@ -31,7 +31,7 @@
   senses:
     - definition: Ce qui dépasse la quantité normale.
       example: Retirez l'excès de farine.
-      synonyms: [excédent, surplus, trop-plein]
+      synonyms: [excédent, surplus]
       antonyms: [manque]
     - definition: Acte qui passe la mesure.
       example: Il paie aujourd'hui ses excès.
@@ -70,7 +70,7 @@
   senses:
     - definition: Fait d'éclater avec violence et fracas.
       example: L'explosion a soufflé les vitres.
-      synonyms: [déflagration, détonation]
+      synonyms: [déflagration]
     - definition: Manifestation soudaine d'un sentiment.
       example: Ce fut une explosion de joie.
       labels: [figuré]
@@ -93,8 +93,7 @@
   senses:
     - definition: Côté d'un bâtiment où s'ouvre l'entrée principale.
       example: On repeint la façade de la boutique.
-      synonyms: [devant, devanture]
-      antonyms: [arrière]
+      synonyms: [devanture]
     - definition: Apparence trompeuse.
       example: Son calme n'est qu'une façade.
       labels: [figuré]
@@ -110,7 +109,6 @@
     - definition: Aptitude à réussir sans effort.
       example: Elle s'exprime avec facilité.
       synonyms: [aisance, naturel, brio]
-      antonyms: [peine]
 - lemma: faculté
   category: n.f.
   etymology: Du latin facultas.
@@ -127,7 +125,7 @@
   senses:
     - definition: Manque de force physique.
       example: Sa faiblesse l'oblige à rester couché.
-      synonyms: [épuisement, fatigue, fragilité]
+      synonyms: [épuisement, fatigue]
       antonyms: [vigueur, force]
     - definition: Manque de fermeté.
       example: Il a cédé par faiblesse.
@@ -175,7 +173,7 @@
   senses:
     - definition: Réseau de mailles qui sert à prendre ou à retenir.
       example: Les pêcheurs remontent leur filet.
-      synonyms: [chalut, senne, épervier]
+      synonyms: [chalut, senne]
     - definition: Écoulement mince et continu.
       example: Ajoutez un filet d'huile.
       synonyms: [trait]
@@ -195,8 +193,7 @@
   senses:
     - definition: Manière dont une chose remplit son rôle.
       example: Elle veille au bon fonctionnement du service.
-      synonyms: [marche, organisation]
-      antonyms: [panne]
+      synonyms: [marche]
 - lemma: formule
   category: n.f.
   etymology: Du latin formula.
@@ -209,13 +206,12 @@
       synonyms: [solution, option, méthode]
     - definition: Écriture symbolique d'une relation ou d'une composition.
       example: Appliquez la formule de l'aire du cercle.
-      synonyms: [équation]
 - lemma: fossé
   category: n.m.
   senses:
     - definition: Creux allongé qui borde un terrain ou fait couler l'eau.
       example: La voiture a fini dans le fossé.
-      synonyms: [tranchée, rigole, douve]
+      synonyms: [tranchée, rigole]
     - definition: Profond écart qui sépare.
       example: Un fossé sépare les deux générations.
       labels: [figuré]
@@ -247,10 +243,10 @@
   senses:
     - definition: Action de partir en hâte pour échapper à quelqu'un.
       example: Sa fuite a surpris les gardiens.
-      synonyms: [évasion, départ, fugue]
+      synonyms: [évasion, fugue]
     - definition: Écoulement par une fissure.
       example: Le plombier cherche la fuite.
-      synonyms: [écoulement, infiltration]
+      synonyms: [infiltration]
     - definition: Divulgation d'un secret.
       example: La presse l'a appris par une fuite.
       synonyms: [indiscrétion]
@@ -271,7 +267,7 @@
   senses:
     - definition: Être d'une taille démesurée.
       example: Un géant barrait la porte.
-      synonyms: [colosse, titan, hercule]
+      synonyms: [colosse, hercule]
       antonyms: [nain]
     - definition: Personne ou entreprise qui domine son domaine.
       example: Ce groupe est un géant de l'automobile.
@@ -283,7 +279,6 @@
   senses:
     - definition: Fruit d'une céréale, ou petit corps arrondi.
       example: Les poules picorent des grains de maïs.
-      synonyms: [graine]
     - definition: Aspect plus ou moins lisse d'une surface.
       example: Ce papier a un grain très fin.
       synonyms: [texture]
@@ -368,7 +363,7 @@
   senses:
     - definition: Biens transmis par une personne à sa mort.
       example: Il a dilapidé son héritage.
-      synonyms: [patrimoine, succession, legs]
+      synonyms: [patrimoine, legs]
     - definition: Ce que l'on tient des générations passées.
       example: Cette langue est notre héritage commun.
       labels: [figuré]
@@ -379,7 +374,7 @@
   senses:
     - definition: Personne qui reçoit les biens d'un défunt.
       example: Il est l'unique héritier de sa tante.
-      synonyms: [légataire, successeur]
+      synonyms: [légataire]
     - definition: Personne qui poursuit l'œuvre d'une autre.
       example: Ces peintres sont les héritiers de Cézanne.
       labels: [figuré]
@@ -403,7 +398,7 @@
       antonyms: [connaissance]
     - definition: Manque d'instruction.
       example: L'école combat l'ignorance.
-      synonyms: [inculture, illettrisme]
+      synonyms: [inculture]
       antonyms: [savoir, culture]
 - lemma: illusion
   category: n.f.
@@ -415,7 +410,7 @@
       antonyms: [réalité]
     - definition: Perception qui ne correspond pas au réel.
       example: Ce lac au loin n'est qu'une illusion.
-      synonyms: [mirage, leurre, hallucination]
+      synonyms: [mirage, hallucination]
 - lemma: impatience
   category: n.f.
   etymology: Du latin impatientia.
@@ -469,10 +464,9 @@
   senses:
     - definition: Signe qui met sur la voie.
       example: Le voleur n'a laissé aucun indice.
-      synonyms: [trace, signe, piste]
+      synonyms: [trace, piste]
     - definition: Nombre qui mesure une évolution.
       example: L'indice des prix a augmenté.
-      synonyms: [indicateur]
 - lemma: indifférence
   category: n.f.
   etymology: Du latin indifferentia.
@@ -487,7 +481,7 @@
   senses:
     - definition: Colère que soulève une injustice.
       example: Ce verdict a provoqué l'indignation.
-      synonyms: [révolte, colère, scandale]
+      synonyms: [révolte, colère]
       antonyms: [approbation]
 - lemma: injure
   category: n.f.

@@ -50,7 +50,7 @@
       antonyms: [salutaire]
     - definition: Qui doit forcément arriver.
       example: Leur rupture était fatale.
-      synonyms: [inévitable, inéluctable, immanquable]
+      synonyms: [inévitable, inéluctable]
       antonyms: [évitable]
 - lemma: favoriser
   category: v.
@@ -65,7 +65,7 @@
       antonyms: [défavoriser, désavantager]
 - lemma: féliciter
   category: v.
-  etymology: Du latin felicitare, « rendre heureux ».
+  etymology: Du bas latin felicitare, « rendre heureux ».
   senses:
     - definition: Adresser des compliments à.
       example: Le jury a félicité la candidate.
@@ -118,7 +118,7 @@
   senses:
     - definition: Explorer minutieusement pour trouver quelque chose.
       example: Les douaniers ont fouillé la voiture.
-      synonyms: [inspecter, examiner, visiter]
+      synonyms: [inspecter, examiner]
     - definition: Chercher en remuant des objets.
       example: Qui a fouillé dans mon tiroir ?
       synonyms: [fureter, farfouiller (fam.), fouiner (fam.)]
@@ -132,7 +132,7 @@
       antonyms: [déserter]
     - definition: Voir régulièrement quelqu'un.
       example: Elle fréquente des artistes.
-      synonyms: [côtoyer, voir, coudoyer]
+      synonyms: [côtoyer, voir, coudoyer (litt.)]
       antonyms: [éviter]
 - lemma: gai
   category: adj.
@@ -160,7 +160,7 @@
   senses:
     - definition: Qui donne volontiers et sans compter.
       example: Un généreux mécène a payé les travaux.
-      synonyms: [charitable, munificent (litt.), prodigue]
+      synonyms: [charitable, munificent (litt.)]
       antonyms: [avare]
     - definition: Qui montre de la grandeur d'âme.
       example: Pardonner fut un geste généreux.
@@ -200,7 +200,7 @@
   senses:
     - definition: Prendre un peu d'un aliment pour en juger la saveur.
       example: Goûte cette sauce avant de la saler.
-      synonyms: [essayer, tester, déguster]
+      synonyms: [essayer, tester]
     - definition: Éprouver avec plaisir.
       example: Nous goûtions le calme du soir.
       labels: [soutenu]
@@ -216,10 +216,9 @@
       synonyms: [élégant, harmonieux, charmant]
       antonyms: [disgracieux, gauche]
     - definition: Accordé sans contrepartie.
-      example: Il nous a prêté son concours gracieux.
+      example: Le plan de la ville est remis à titre gracieux.
       labels: [soutenu]
-      synonyms: [gratuit, bénévole]
-      antonyms: [payant]
+      synonyms: [gratuit]
 - lemma: grossier
   category: adj.
   senses:
@@ -240,7 +239,6 @@
     - definition: Retrouver la santé.
       example: Avec du repos, elle guérira vite.
       synonyms: [se rétablir, se remettre, récupérer]
-      antonyms: [rechuter]
     - definition: Délivrer d'une maladie ou d'un mal.
       example: Ce traitement l'a guéri.
       synonyms: [rétablir, sauver]
@@ -250,14 +248,14 @@
   senses:
     - definition: Qui agit avec adresse ou intelligence.
       example: C'est un artisan habile.
-      synonyms: [adroit, expert, compétent, ingénieux]
+      synonyms: [adroit, compétent, ingénieux]
       antonyms: [maladroit, malhabile]
 - lemma: habituel
   category: adj.
   senses:
     - definition: Qui revient presque toujours de la même façon.
       example: Il a pris son chemin habituel.
-      synonyms: [ordinaire, coutumier, accoutumé]
+      synonyms: [ordinaire, coutumier, accoutumé (sout.)]
       antonyms: [inhabituel, exceptionnel]
 - lemma: haïr
   category: v.
@@ -311,7 +309,7 @@
       antonyms: [orgueilleux]
     - definition: Sans éclat ni richesse.
       example: Elle est d'origine humble.
-      synonyms: [modeste, obscur, pauvre]
+      synonyms: [modeste, pauvre]
       antonyms: [illustre]
 - lemma: imiter
   category: v.
@@ -397,7 +395,7 @@
   senses:
     - definition: Lié par une étroite affection.
       example: C'est un ami intime.
-      synonyms: [proche, inséparable]
+      synonyms: [proche]
     - definition: Strictement personnel.
       example: Elle ne parle pas de sa vie intime.
       synonyms: [privé, personnel]
@@ -421,7 +419,7 @@
   senses:
     - definition: Sortir avec force, en parlant d'un liquide ou d'une lumière.
       example: L'eau jaillit du rocher.
-      synonyms: [gicler, fuser, surgir]
+      synonyms: [gicler, surgir]
     - definition: Se manifester soudain.
       example: Une idée jaillit dans son esprit.
       labels: [figuré]
@@ -505,7 +503,7 @@
       example: Il est trop malin pour se faire prendre.
       synonyms: [rusé, astucieux, futé (fam.), débrouillard (fam.)]
       antonyms: [nigaud]
-    - definition: Grave et capable de s'étendre, en parlant d'une tumeur.
+    - definition: Se dit d'une tumeur cancéreuse, capable de s'étendre.
       example: La tumeur n'est pas maligne.
       synonyms: [cancéreux]
       antonyms: [bénin]

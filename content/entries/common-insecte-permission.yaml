@@ -14,7 +14,6 @@
   senses:
     - definition: Tendance innée qui dicte un comportement.
       example: L'instinct pousse ces oiseaux à migrer.
-      synonyms: [nature]
     - definition: Faculté de sentir juste sans raisonner.
       example: Fiez-vous à votre instinct.
       synonyms: [intuition, flair, inspiration]
@@ -35,7 +34,6 @@
     - definition: Création d'une chose nouvelle, ou cette chose.
       example: Cette invention a changé notre vie.
       synonyms: [innovation, découverte, création, trouvaille]
-      antonyms: [imitation]
     - definition: Chose imaginée que l'on donne pour vraie.
       example: Cette histoire est une pure invention.
       synonyms: [mensonge, fable, fiction, affabulation]
@@ -60,7 +58,6 @@
       antonyms: [sérieux]
     - definition: Contraste qui ressemble à une moquerie du hasard.
       example: Par une ironie du sort, la caserne des pompiers a brûlé.
-      synonyms: [caprice]
 - lemma: jadis
   category: adv.
   senses:
@@ -74,7 +71,7 @@
   senses:
     - definition: Dépit causé par les avantages d'autrui.
       example: Sa réussite excite la jalousie.
-      synonyms: [envie, convoitise]
+      synonyms: [envie]
     - definition: Crainte douloureuse de perdre l'être aimé au profit d'un autre.
       example: Sa jalousie a détruit leur couple.
       synonyms: [possessivité]
@@ -127,7 +124,7 @@
   category: n.m.
   etymology: Du latin licere, « être permis ».
   senses:
-    - definition: Activité à laquelle on consacre son temps libre.
+    - definition: Temps libre, ou activité à laquelle on le consacre.
       example: La pêche est son loisir préféré.
       synonyms: [passe-temps, distraction, divertissement]
       antonyms: [travail]
@@ -184,7 +181,7 @@
   senses:
     - definition: Assemblage de pièces qui produit un mouvement.
       example: Le mécanisme de l'horloge est grippé.
-      synonyms: [rouage, mouvement, engrenage]
+      synonyms: [mouvement, engrenage]
     - definition: Manière dont un phénomène se produit.
       example: Elle étudie les mécanismes de la mémoire.
       synonyms: [processus, fonctionnement, ressort]
@@ -197,7 +194,7 @@
       antonyms: [respect, estime]
     - definition: Attitude de qui ne fait aucun cas d'une chose.
       example: Son mépris du danger m'effraie.
-      synonyms: [dédain, insouciance]
+      synonyms: [dédain]
       antonyms: [crainte]
 - lemma: mérite
   category: n.m.
@@ -251,7 +248,7 @@
   category: n.f.
   etymology: Du latin mores.
   senses:
-    - definition: Habitudes de vie d'une société, d'une personne ou d'une espèce.
+    - definition: Habitudes de vie d'une société, d'une personne ou d'une espèce (toujours au pluriel).
       example: Elle étudie les mœurs de ce peuple.
       synonyms: [coutume, usage, habitude]
     - definition: Conduite jugée selon la morale.
@@ -276,7 +273,7 @@
   senses:
     - definition: Ouvrage remarquable par son architecture ou élevé en souvenir.
       example: Nous avons visité les monuments de Rome.
-      synonyms: [édifice, bâtiment]
+      synonyms: [édifice]
     - definition: Œuvre imposante et durable.
       example: Ce roman est un monument de la littérature.
       labels: [figuré]
@@ -334,7 +331,6 @@
   senses:
     - definition: Entrelacement serré d'un fil ou d'une corde.
       example: Fais un nœud à ton lacet.
-      synonyms: [boucle]
     - definition: Point essentiel d'une difficulté.
       example: Voilà le nœud du problème.
       labels: [figuré]
@@ -391,7 +387,7 @@
   senses:
     - definition: Ce qui barre le passage.
       example: Le cheval a franchi l'obstacle.
-      synonyms: [barrière, haie, barrage]
+      synonyms: [barrière, haie]
     - definition: Ce qui gêne ou retarde une action.
       example: Son projet rencontre bien des obstacles.
       labels: [figuré]
@@ -404,7 +400,6 @@
     - definition: Ce à quoi l'on emploie son temps.
       example: Le jardinage est son occupation favorite.
       synonyms: [activité, passe-temps, distraction]
-      antonyms: [oisiveté]
     - definition: Fait de s'installer en maître dans un lieu.
       example: Le pays a subi quatre ans d'occupation.
       synonyms: [domination]
@@ -428,7 +423,6 @@
   senses:
     - definition: Perturbation violente avec éclairs, tonnerre et souvent pluie.
       example: Un orage a éclaté dans la soirée.
-      synonyms: [tempête]
     - definition: Explosion de colère ou période de troubles.
       example: Il se tut et laissa passer l'orage.
       labels: [figuré]
@@ -454,7 +448,7 @@
   senses:
     - definition: Pays où l'on est né ou auquel on se sent appartenir.
       example: L'exilé rêve de revoir sa patrie.
-      synonyms: [pays, terre, nation]
+      synonyms: [pays, terre]
     - definition: Lieu où une chose est née ou s'épanouit.
       example: La Grèce est la patrie de la démocratie.
       labels: [figuré]
@@ -478,7 +472,7 @@
   senses:
     - definition: Faute contre la loi divine.
       example: Il a confessé ses péchés.
-      synonyms: [faute, manquement, offense]
+      synonyms: [faute, manquement]
   analogies:
     fautes capitales: [orgueil, avarice, envie, colère, luxure, gourmandise, paresse]
     le pardon: [confession, absolution, pénitence, repentir, rédemption]

@@ -28,7 +28,7 @@
   senses:
     - definition: Juger indigne d'estime.
       example: Il méprise les flatteurs.
-      synonyms: [dédaigner, déconsidérer]
+      synonyms: [dédaigner]
       antonyms: [estimer, respecter, admirer]
     - definition: Ne faire aucun cas de.
       example: Ces sauveteurs méprisent le danger.
@@ -64,10 +64,9 @@
   senses:
     - definition: Qui ôte la vie.
       example: Il a reçu un coup mortel.
-      synonyms: [fatal, létal, meurtrier]
+      synonyms: [fatal]
     - definition: Dont la vie doit finir.
       example: Tous les hommes sont mortels.
-      synonyms: [périssable]
       antonyms: [immortel]
     - definition: Extrêmement ennuyeux.
       example: Cette soirée était mortelle.
@@ -80,7 +79,7 @@
   senses:
     - definition: Qui cède facilement à la pression.
       example: Ce matelas est trop mou.
-      synonyms: [souple, moelleux, flasque]
+      synonyms: [souple, moelleux]
       antonyms: [dur, ferme]
     - definition: Qui manque d'énergie.
       example: Je le trouve un peu mou ce matin.
@@ -152,7 +151,7 @@
   senses:
     - definition: Déclarer qu'une chose est fausse ou n'existe pas.
       example: L'accusé nie les faits.
-      synonyms: [contester, démentir, récuser]
+      synonyms: [contester, démentir]
       antonyms: [avouer, reconnaître, affirmer]
 - lemma: noyer
   category: v.
@@ -220,7 +219,7 @@
   senses:
     - definition: Qui demande un effort fatigant.
       example: Il fait un métier pénible.
-      synonyms: [dur, éprouvant, harassant, ardu]
+      synonyms: [dur, éprouvant, harassant]
       antonyms: [facile]
     - definition: Qui cause du chagrin ou de la gêne.
       example: Ce fut une scène pénible.
@@ -235,7 +234,7 @@
   senses:
     - definition: Faire un trou à travers.
       example: Il a percé la planche.
-      synonyms: [trouer, perforer, transpercer]
+      synonyms: [trouer, perforer]
       antonyms: [boucher]
     - definition: Parvenir à comprendre ce qui est caché.
       example: Nul n'a percé ce mystère.
@@ -298,7 +297,7 @@
   senses:
     - definition: Rabattre une matière souple sur elle-même.
       example: Pliez la feuille en deux.
-      synonyms: [replier, rabattre]
+      synonyms: [replier]
       antonyms: [déplier]
     - definition: Se courber sous une force.
       example: Les branches plient sous la neige.
@@ -393,7 +392,7 @@
   senses:
     - definition: Exprimer avec force son opposition.
       example: Les riverains protestent contre le bruit.
-      synonyms: [s'élever, s'insurger, se révolter, râler (fam.)]
+      synonyms: [s'élever, s'insurger, râler (fam.)]
       antonyms: [acquiescer]
 - lemma: punir
   category: v.
@@ -430,7 +429,6 @@
     - definition: Réunir des éléments dispersés.
       example: Nous avons recueilli cent témoignages.
       synonyms: [rassembler, collecter, récolter, réunir]
-      antonyms: [disperser]
     - definition: Prendre chez soi un être sans abri.
       example: Ils ont recueilli un chat errant.
       synonyms: [adopter, héberger, accueillir]
@@ -487,7 +485,7 @@
       synonyms: [gouverner]
     - definition: Être établi quelque part, y dominer.
       example: Le calme règne dans la maison.
-      synonyms: [dominer, prédominer, prévaloir]
+      synonyms: [dominer]
 - lemma: relier
   category: v.
   senses:

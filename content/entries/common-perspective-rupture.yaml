@@ -6,7 +6,7 @@
       synonyms: [idée, éventualité, espoir]
     - definition: Manière de considérer une question.
       example: Abordons le sujet dans une autre perspective.
-      synonyms: [optique, point de vue, angle]
+      synonyms: [optique]
     - definition: Art de figurer la profondeur sur une surface plane.
       example: Ce peintre maîtrise la perspective.
 - lemma: philosophe
@@ -95,7 +95,7 @@
   senses:
     - definition: Substance capable de tuer ou de rendre malade.
       example: Ce champignon contient un poison violent.
-      synonyms: [toxique, toxine, venin]
+      synonyms: [toxique, toxine]
       antonyms: [antidote]
     - definition: Ce qui corrompt ou fait du mal.
       example: Le soupçon est un poison.
@@ -126,7 +126,7 @@
   senses:
     - definition: Pensée qui inquiète ou absorbe l'esprit.
       example: L'emploi est leur première préoccupation.
-      synonyms: [souci, inquiétude, priorité]
+      synonyms: [souci, inquiétude]
       antonyms: [insouciance]
 - lemma: préparation
   category: n.f.
@@ -194,7 +194,7 @@
   senses:
     - definition: Animal qu'un autre chasse pour le manger.
       example: Le lion guette sa proie.
-      synonyms: [gibier, victime]
+      synonyms: [victime]
       antonyms: [prédateur]
     - definition: Personne dont on profite.
       example: Les touristes sont des proies faciles.
@@ -206,7 +206,7 @@
   senses:
     - definition: Attitude de qui prévoit les dangers et les évite.
       example: Avancez avec prudence.
-      synonyms: [précaution, circonspection, vigilance]
+      synonyms: [précaution, circonspection]
       antonyms: [imprudence, témérité]
 - lemma: quai
   category: n.m.
@@ -288,10 +288,10 @@
   senses:
     - definition: Ensemble des prescriptions qui s'imposent à un groupe.
       example: Le règlement interdit de fumer.
-      synonyms: [code, loi, consigne]
+      synonyms: [consigne]
     - definition: Action de payer.
       example: Le règlement se fait par chèque.
-      synonyms: [paiement, versement, acquittement]
+      synonyms: [paiement, versement]
     - definition: Action de mettre fin à un différend.
       example: On espère un règlement rapide du conflit.
       synonyms: [résolution, dénouement, conclusion]
@@ -324,7 +324,6 @@
     - definition: Dans une certaine mesure.
       example: L'examen était relativement facile.
       synonyms: [assez, plutôt, passablement]
-      antonyms: [absolument]
 - lemma: remède
   category: n.m.
   etymology: Du latin remedium.
@@ -344,7 +343,7 @@
       synonyms: [entrevue, entretien, rendez-vous]
     - definition: Épreuve sportive entre deux adversaires.
       example: La rencontre s'est achevée sur un nul.
-      synonyms: [match, partie, duel]
+      synonyms: [match, partie]
 - lemma: renseignement
   category: n.m.
   senses:
@@ -488,14 +487,14 @@
   senses:
     - definition: Petit cours d'eau.
       example: Un ruisseau traverse le pré.
-      synonyms: [ru, ruisselet, torrent]
+      synonyms: [ru, ruisselet]
 - lemma: rupture
   category: n.f.
   etymology: Du latin ruptura.
   senses:
     - definition: Fait de céder ou de se casser net.
       example: La rupture du câble a causé l'accident.
-      synonyms: [cassure, bris]
+      synonyms: [cassure]
     - definition: Fin brutale d'une relation ou d'un accord.
       example: Il se remet mal de leur rupture.
       synonyms: [séparation, brouille, divorce]

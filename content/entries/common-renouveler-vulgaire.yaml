@@ -16,7 +16,7 @@
   senses:
     - definition: Donner une copie fidèle de.
       example: Il a reproduit ce tableau.
-      synonyms: [copier, imiter, dupliquer]
+      synonyms: [copier, imiter]
     - definition: Arriver de nouveau.
       example: Cela ne doit pas se reproduire.
       labels: [pronominal]
@@ -33,7 +33,6 @@
       example: Il s'est résigné à vendre la maison.
       labels: [pronominal]
       synonyms: [se résoudre, consentir]
-      antonyms: [se refuser]
 - lemma: résumer
   category: v.
   etymology: Du latin resumere, « reprendre ».
@@ -129,7 +128,7 @@
     - definition: Remarquable en son genre.
       example: Tu as eu une sacrée chance.
       labels: [familier]
-      synonyms: [fameux, fichu (fam.)]
+      synonyms: [fameux (fam.)]
 - lemma: sacrifier
   category: v.
   etymology: Du latin sacrificare.
@@ -169,7 +168,7 @@
       antonyms: [malsain]
     - definition: Conforme à la raison.
       example: Elle a un jugement sain.
-      synonyms: [sensé, juste, droit]
+      synonyms: [sensé, juste]
       antonyms: [faux]
 - lemma: séduire
   category: v.
@@ -188,7 +187,6 @@
   senses:
     - definition: Mettre des graines en terre.
       example: On sème les radis au printemps.
-      antonyms: [récolter]
     - definition: Faire naître un peu partout.
       example: Cette rumeur a semé la panique.
       labels: [figuré]
@@ -232,7 +230,6 @@
     - definition: Accompli en public avec apparat.
       example: L'ouverture solennelle aura lieu demain.
       synonyms: [officiel]
-      antonyms: [intime]
     - definition: D'une gravité imposante.
       example: Il prit un ton solennel.
       synonyms: [grave, cérémonieux, pompeux (péj.)]
@@ -269,19 +266,19 @@
 - lemma: souligner
   category: v.
   senses:
+    - definition: Tirer un trait sous.
+      example: Soulignez les verbes en rouge.
     - definition: Attirer l'attention sur.
       example: Le rapport souligne l'urgence d'agir.
       synonyms: [signaler, relever, rappeler, marquer]
       antonyms: [minimiser]
-    - definition: Tirer un trait sous.
-      example: Soulignez les verbes en rouge.
 - lemma: souple
   category: adj.
   etymology: Du latin supplex, « suppliant ».
   senses:
     - definition: Qui se plie facilement sans casser.
       example: L'osier est un bois souple.
-      synonyms: [flexible, élastique, malléable]
+      synonyms: [flexible, élastique]
       antonyms: [rigide, raide]
     - definition: Qui s'adapte aux circonstances.
       example: Notre directrice est assez souple.
@@ -400,7 +397,7 @@
   senses:
     - definition: Représenter par des lignes.
       example: Tracez un cercle au compas.
-      synonyms: [dessiner, esquisser]
+      synonyms: [dessiner]
     - definition: Indiquer ou ouvrir une voie.
       example: Ces pionnières ont tracé le chemin.
       synonyms: [ouvrir, frayer, baliser]
@@ -432,10 +429,10 @@
   senses:
     - definition: Plonger dans un liquide.
       example: Il trempe son pain dans la soupe.
-      synonyms: [plonger, immerger]
+      synonyms: [plonger]
     - definition: Mouiller entièrement.
       example: L'averse a trempé nos vêtements.
-      synonyms: [mouiller, imbiber, détremper]
+      synonyms: [mouiller, imbiber]
       antonyms: [sécher]
     - definition: Être mêlé à une affaire louche.
       example: Il aurait trempé dans ce trafic.
@@ -479,18 +476,17 @@
   senses:
     - definition: Réparer une offense en punissant son auteur.
       example: Il a juré de venger cet affront.
-      synonyms: [laver, punir, réparer]
+      synonyms: [laver, réparer]
       antonyms: [pardonner]
     - definition: Rendre le mal qu'on a subi.
       example: Humiliée, elle attendait l'heure de se venger.
       labels: [pronominal]
-      synonyms: [riposter]
 - lemma: vider
   category: v.
   senses:
     - definition: Ôter tout le contenu de.
       example: Nous avons vidé le grenier.
-      synonyms: [débarrasser, dégager, déblayer]
+      synonyms: [débarrasser, déblayer]
       antonyms: [remplir]
     - definition: Ôter toute énergie à.
       example: Cette journée m'a vidé.

@@ -17,7 +17,7 @@
       synonyms: [privation, renoncement, effort]
     - definition: Offrande rituelle à une divinité.
       example: Le prêtre accomplit le sacrifice.
-      synonyms: [immolation, offrande, holocauste]
+      synonyms: [immolation, offrande]
 - lemma: sagesse
   category: n.f.
   senses:
@@ -61,7 +61,7 @@
   etymology: Du grec skandalon, « piège, obstacle ».
   senses:
     - definition: Affaire malhonnête qui émeut l'opinion.
-      example: Un scandale financier a éclaté.
+      example: Ce scandale a coûté son poste au ministre.
       synonyms: [affaire]
     - definition: Fait qui révolte.
       example: Ces prix sont un scandale.
@@ -74,17 +74,17 @@
   senses:
     - definition: Temps que l'on passe dans un lieu.
       example: Notre séjour à Rome fut trop court.
-      synonyms: [passage, villégiature, vacances]
+      synonyms: [passage, vacances]
     - definition: Pièce principale d'un logement.
       example: Le séjour donne sur le jardin.
       synonyms: [salon, living]
 - lemma: sensation
   category: n.f.
-  etymology: Du latin sensatio.
+  etymology: Du bas latin sensatio.
   senses:
     - definition: Ce que le corps ou l'esprit éprouve.
       example: J'ai une sensation de froid.
-      synonyms: [impression, sentiment]
+      synonyms: [impression]
     - definition: Forte impression produite sur le public.
       example: Son arrivée a fait sensation.
 - lemma: sensibilité
@@ -131,7 +131,7 @@
   senses:
     - definition: Geste, son ou lumière convenus pour avertir.
       example: Attendez mon signal pour partir.
-      synonyms: [signe, ordre, appel]
+      synonyms: [signe, ordre]
     - definition: Fait qui annonce ou déclenche quelque chose.
       example: Cette fatigue est un signal inquiétant.
       synonyms: [indice, symptôme, avertissement]
@@ -148,7 +148,7 @@
   senses:
     - definition: Caractère de ce qui est facile à comprendre ou à faire.
       example: J'apprécie la simplicité de cette recette.
-      synonyms: [facilité, commodité]
+      synonyms: [facilité]
       antonyms: [complexité]
     - definition: Absence de prétention ou d'ornement.
       example: Elle nous a reçus avec simplicité.
@@ -178,24 +178,24 @@
   senses:
     - definition: Situation d'une personne sans compagnie.
       example: Il souffre de la solitude.
-      synonyms: [isolement, abandon]
+      synonyms: [isolement]
       antonyms: [compagnie]
 - lemma: souffle
   category: n.m.
   senses:
     - definition: Air que l'on rejette en respirant.
       example: Il retenait son souffle.
-      synonyms: [haleine, respiration]
+      synonyms: [respiration]
     - definition: Léger mouvement de l'air.
       example: Un souffle agite les feuilles.
-      synonyms: [brise, vent, zéphyr (litt.)]
+      synonyms: [brise, zéphyr (litt.)]
     - definition: Force créatrice.
       example: Ce roman manque de souffle.
       labels: [figuré]
       synonyms: [inspiration, élan, ampleur]
 - lemma: soupçon
   category: n.m.
-  etymology: Du latin suspicio.
+  etymology: Du bas latin suspectio.
   senses:
     - definition: Idée, sans preuve, que quelqu'un a mal agi.
       example: Son silence éveille les soupçons.
@@ -210,7 +210,6 @@
   senses:
     - definition: Personne qui assiste à une représentation ou à un match.
       example: Les spectateurs applaudissent.
-      synonyms: [public, assistance]
     - definition: Personne qui voit un événement sans y prendre part.
       example: Il est resté simple spectateur du conflit.
       synonyms: [témoin, observateur]
@@ -258,7 +257,6 @@
       synonyms: [emblème, image, incarnation]
     - definition: Signe fixé par convention.
       example: Fe est le symbole du fer.
-      synonyms: [signe, notation]
 - lemma: sympathie
   category: n.f.
   etymology: Du grec sumpatheia.
@@ -309,7 +307,7 @@
   category: n.f.
   etymology: Du latin tenebrae.
   senses:
-    - definition: Obscurité profonde.
+    - definition: Obscurité profonde (toujours au pluriel).
       example: Une lueur perça les ténèbres.
       labels: [soutenu]
       synonyms: [obscurité, nuit, noir, ombre]
@@ -348,7 +346,6 @@
     - definition: Passage d'un état ou d'un aspect à un autre.
       example: Le quartier a subi une profonde transformation.
       synonyms: [changement, métamorphose, mutation, modification]
-      antonyms: [maintien]
 - lemma: trésor
   category: n.m.
   etymology: Du latin thesaurus.
@@ -365,7 +362,7 @@
   etymology: Du latin triumphus.
   senses:
     - definition: Victoire ou réussite éclatante.
-      example: La pièce a connu un triomphe.
+      example: Sa dernière pièce est un triomphe.
       synonyms: [succès, réussite, consécration]
       antonyms: [échec, fiasco]
     - definition: Acclamation du public.
@@ -376,7 +373,7 @@
   senses:
     - definition: Groupe d'animaux élevés ou vivant ensemble.
       example: Le berger rentre son troupeau.
-      synonyms: [bétail, cheptel]
+      synonyms: [bétail]
   analogies:
     ceux qui le gardent: [berger, vacher, chevrier, bouvier, pâtre]
     où il vit: [pâturage, alpage, enclos, étable, bergerie]
@@ -385,8 +382,7 @@
   senses:
     - definition: Période où l'on cesse le travail ou l'école pour se reposer.
       example: Nous prenons nos vacances en août.
-      synonyms: [congé, repos]
-      antonyms: [rentrée]
+      synonyms: [congé]
   analogies:
     où loger: [hôtel, camping, gîte, auberge, location]
     que faire: [baignade, randonnée, excursion, croisière, farniente]
@@ -427,8 +423,7 @@
   etymology: Du latin vapor.
   senses:
     - definition: Eau à l'état de gaz ou de fines gouttelettes.
-      example: La vapeur couvre le miroir.
-      synonyms: [buée]
+      example: La vapeur s'échappe de la casserole.
     - definition: Gaz qui se dégage d'une substance.
       example: Les vapeurs d'essence sont toxiques.
       synonyms: [émanation, exhalaison, effluve]

@@ -3,7 +3,7 @@
   senses:
     - definition: Titre donné à un prêtre catholique.
       example: L'abbé dit la messe à dix heures.
-      synonyms: [curé, prêtre]
+      synonyms: [prêtre]
     - definition: Supérieur d'un monastère d'hommes.
       example: Les moines ont élu un nouvel abbé.
 - lemma: absolu
@@ -111,7 +111,7 @@
   senses:
     - definition: Remuer vivement en tous sens.
       example: Agitez le flacon avant l'emploi.
-      synonyms: [secouer, remuer]
+      synonyms: [secouer]
     - definition: Causer un trouble ou une vive émotion.
       example: Ce scandale agite tout le pays.
       synonyms: [secouer, troubler, ébranler]
@@ -156,7 +156,7 @@
       antonyms: [replier]
     - definition: Rendre plus liquide.
       example: Allongez la sauce avec un peu d'eau.
-      synonyms: [diluer, délayer]
+      synonyms: [diluer]
       antonyms: [épaissir]
 - lemma: allure
   category: n.f.
@@ -405,6 +405,7 @@
       synonyms: [partenaire, danseur]
     - definition: Pièce du jeu d'échecs à tête de cheval.
       example: Le cavalier saute par-dessus les pions.
+      labels: [au masculin]
 - lemma: célèbre
   category: adj.
   etymology: Du latin celeber, « fréquenté ».
@@ -447,7 +448,7 @@
       example: Elle prend des cours de chant.
     - definition: Morceau destiné à la voix.
       example: La foule entonne un chant de victoire.
-      synonyms: [hymne, air]
+      synonyms: [hymne]
     - definition: Suite de sons que font entendre certains oiseaux ou insectes.
       example: Le chant des oiseaux m'a réveillé.
       synonyms: [gazouillis, ramage (litt.)]
@@ -482,6 +483,7 @@
       example: Les chasseurs d'autographes attendent à la sortie.
     - definition: Avion de combat léger et rapide.
       example: Deux chasseurs ont intercepté l'appareil.
+      labels: [au masculin]
 - lemma: cheminée
   category: n.f.
   senses:
@@ -596,7 +598,7 @@
       antonyms: [mépris]
     - definition: Examen attentif.
       example: Votre demande mérite considération.
-      synonyms: [attention, examen, réflexion]
+      synonyms: [examen, réflexion]
     - definition: Raison qui entre dans une décision.
       example: Des considérations financières l'ont fait renoncer.
       synonyms: [raison, motif]
@@ -619,7 +621,6 @@
   senses:
     - definition: Mouvement d'une masse d'eau ou d'air dans une direction.
       example: Le courant emporte la barque.
-      synonyms: [flot]
     - definition: Électricité qui circule dans un conducteur.
       example: L'orage a coupé le courant.
       synonyms: [électricité, jus (fam.)]
@@ -682,7 +683,7 @@
   senses:
     - definition: Prêtre catholique placé à la tête d'une paroisse.
       example: Le curé a béni les mariés.
-      synonyms: [prêtre, abbé]
+      synonyms: [prêtre]
 - lemma: curiosité
   category: n.f.
   etymology: Du latin curiositas.
@@ -767,7 +768,7 @@
   senses:
     - definition: Action de faire savoir ce que l'on souhaite obtenir ; écrit qui l'exprime.
       example: Votre demande a été acceptée.
-      synonyms: [requête, réclamation]
+      synonyms: [requête]
     - definition: Quantité d'un bien que les acheteurs sont prêts à acquérir.
       example: La demande de logements augmente.
       labels: [économie]
@@ -801,7 +802,7 @@
       synonyms: [éloigner, écarter, distraire]
     - definition: S'approprier par fraude ce dont on a la garde.
       example: Le comptable a détourné un million d'euros.
-      synonyms: [voler, subtiliser]
+      synonyms: [voler]
 - lemma: digne
   category: adj.
   etymology: Du latin dignus.
@@ -905,7 +906,7 @@
   senses:
     - definition: Intensité d'une lumière ou d'une couleur.
       example: L'éclat de la neige nous éblouit.
-      synonyms: [scintillement, luminosité, brillance]
+      synonyms: [scintillement, luminosité]
     - definition: Fragment d'un objet brisé.
       example: Il s'est coupé avec un éclat de verre.
       synonyms: [morceau, fragment, débris]
@@ -1043,7 +1044,6 @@
     - definition: Sentiment qui porte à croire que ce que l'on désire arrivera.
       example: Le résultat dépasse nos espérances.
       synonyms: [espoir, attente]
-      antonyms: [désespoir]
     - definition: Suivi de « de vie », nombre moyen d'années que vivent les membres d'une population.
       example: L'espérance de vie a beaucoup augmenté.
 - lemma: étouffer
@@ -1149,7 +1149,7 @@
       labels: [soutenu]
 - lemma: face
   category: n.f.
-  etymology: Du latin facies.
+  etymology: Du latin populaire facia, de facies.
   senses:
     - definition: Partie avant de la tête humaine.
       example: Il est tombé la face dans la boue.
@@ -1235,7 +1235,7 @@
   senses:
     - definition: Élévation anormale de la température du corps.
       example: Cet enfant a de la fièvre.
-      synonyms: [température]
+      synonyms: [température (fam.)]
     - definition: Vive agitation.
       example: Toute la ville vit dans la fièvre des préparatifs.
       labels: [figuré]
@@ -1288,7 +1288,6 @@
       synonyms: [imprudence, absurdité, aberration]
     - definition: Dépense excessive.
       example: Tu as fait une folie en m'offrant cette montre.
-      synonyms: [extravagance]
 - lemma: fondamental
   category: adj.
   senses:
@@ -1306,7 +1305,7 @@
   senses:
     - definition: Grand nombre de personnes rassemblées en un lieu.
       example: La foule envahit la place.
-      synonyms: [multitude, cohue]
+      synonyms: [multitude]
     - definition: Grande quantité.
       example: J'ai une foule de choses à te dire.
       synonyms: [multitude, quantité, masse, tas (fam.)]
@@ -1465,7 +1464,7 @@
   senses:
     - definition: Au pluriel, ce que l'on porte pour se couvrir le corps.
       example: Range tes habits dans l'armoire.
-      synonyms: [vêtement, affaire, fringue (fam.)]
+      synonyms: [vêtement, fringue (fam.)]
     - definition: Tenue propre à une fonction ou à une circonstance.
       example: Il a revêtu son habit de cérémonie.
       synonyms: [costume, tenue]

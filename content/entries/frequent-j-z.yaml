@@ -87,7 +87,7 @@
   senses:
     - definition: Femme qui enseigne à l'école maternelle ou primaire.
       example: La maîtresse lit une histoire aux enfants.
-      synonyms: [institutrice, enseignante]
+      synonyms: [institutrice]
     - definition: Femme qui commande ou qui possède.
       example: Le chien attend sa maîtresse.
       synonyms: [propriétaire]
@@ -123,7 +123,7 @@
       antonyms: [épais]
     - definition: Dont le corps est fin et sans graisse.
       example: Elle est grande et mince.
-      synonyms: [svelte, élancé, fluet]
+      synonyms: [svelte, élancé]
       antonyms: [gros, corpulent]
     - definition: De peu d'importance.
       example: Nos chances sont minces.
@@ -142,7 +142,7 @@
       synonyms: [malheur, ennui, tracas]
     - definition: Somme insignifiante.
       example: Je l'ai acheté pour une misère.
-      synonyms: [bagatelle, broutille]
+      synonyms: [bagatelle]
       antonyms: [fortune]
 - lemma: moine
   category: n.m.
@@ -157,7 +157,7 @@
   category: adv.
   etymology: Du latin minus.
   senses:
-    - definition: En quantité ou à un degré inférieurs.
+    - definition: En quantité plus faible, ou à un degré inférieur.
       example: Tu devrais travailler moins.
       antonyms: [plus, davantage]
     - definition: Précédé de l'article, au degré le plus bas.
@@ -317,7 +317,7 @@
 - lemma: ôter
   category: v.
   senses:
-    - definition: Faire quitter à une chose la place qu'elle occupe.
+    - definition: Enlever une chose de la place qu'elle occupe.
       example: Ôtez votre manteau.
       synonyms: [enlever, retirer]
       antonyms: [mettre]
@@ -444,7 +444,6 @@
   senses:
     - definition: Vaste étendue de pays sans relief et de faible altitude.
       example: Le blé couvre toute la plaine.
-      antonyms: [montagne]
 - lemma: plonger
   category: v.
   senses:
@@ -660,7 +659,6 @@
     - definition: Prendre ce qui est à terre.
       example: Nous avons ramassé des châtaignes.
       synonyms: [récolter]
-      antonyms: [jeter]
     - definition: Réunir des choses dispersées.
       example: Le professeur ramasse les copies.
       synonyms: [relever, collecter, rassembler]
@@ -732,7 +730,6 @@
     - definition: Faire tomber une personne ou une chose qui était debout.
       example: Une voiture a renversé un cycliste.
       synonyms: [faucher]
-      antonyms: [relever]
     - definition: Laisser un liquide s'échapper de son récipient.
       example: J'ai renversé du café sur la nappe.
       synonyms: [répandre]
@@ -778,7 +775,6 @@
     - definition: Faire reculer.
       example: Les défenseurs ont repoussé l'ennemi.
       synonyms: [refouler, chasser]
-      antonyms: [attirer]
     - definition: Remettre à plus tard.
       example: La réunion est repoussée à jeudi.
       synonyms: [reporter, remettre, ajourner]
@@ -926,9 +922,9 @@
   senses:
     - definition: Substance blanche, tirée de la mer ou du sol, qui sert à assaisonner et à conserver les aliments.
       example: Ajoutez une pincée de sel.
-    - definition: Ce qui rend un propos ou une situation piquants.
-      labels: [figuré]
+    - definition: Ce qui donne du piquant à un propos ou à une situation.
       example: Ce détail fait tout le sel de l'histoire.
+      labels: [figuré]
       synonyms: [piquant, saveur, piment]
     - definition: Composé que forme un acide en agissant sur une base.
       labels: [chimie]
@@ -1214,7 +1210,6 @@
     - definition: Homme employé autrefois au service d'un maître.
       example: Le comte sonna son valet.
       synonyms: [domestique, serviteur, laquais]
-      antonyms: [maître]
     - definition: Carte à jouer qui vient après le roi et la dame.
       example: J'ai le valet de cœur.
 - lemma: veille
@@ -1299,7 +1294,7 @@
   senses:
     - definition: Personne qui utilise un moyen de transport public.
       example: Les voyageurs attendent sur le quai.
-      synonyms: [passager, usager]
+      synonyms: [passager]
     - definition: Personne qui parcourt des pays lointains.
       example: Ce grand voyageur a traversé l'Asie à pied.
       synonyms: [explorateur, globe-trotter]

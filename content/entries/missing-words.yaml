@@ -122,7 +122,7 @@
   senses:
     - definition: Plus haut que.
       example: Un miroir est accroché au-dessus de la cheminée.
-      antonyms: [sous]
+      antonyms: [au-dessous de]
     - definition: À un degré ou à un rang supérieur à.
       example: Nul n'est au-dessus de la loi.
 - lemma: avoir chaud
@@ -152,7 +152,7 @@
   senses:
     - definition: Éprouver une sensation pénible due au manque de chaleur.
       example: Couvre-toi, tu vas avoir froid.
-      synonyms: [geler, grelotter]
+      synonyms: [geler (fam.), grelotter]
       antonyms: [avoir chaud]
 - lemma: avoir l'intention
   category: loc. verb.
@@ -163,9 +163,9 @@
 - lemma: avoir la flemme
   category: loc. verb.
   senses:
-    - definition: Manquer du courage de faire un effort.
+    - definition: Ne pas avoir envie de faire le moindre effort.
+      example: Il lui arrive d'avoir la flemme de cuisiner.
       labels: [familier]
-      example: Je vais avoir la flemme de ressortir ce soir.
 - lemma: avoir le trac
   category: loc. verb.
   senses:
@@ -185,7 +185,7 @@
   category: loc. verb.
   senses:
     - definition: Être porté à agir ou à évoluer d'une certaine façon.
-      example: Les prix vont avoir tendance à monter.
+      example: Avec l'âge, on peut avoir tendance à grossir.
       synonyms: [tendre]
 - lemma: avoir trait
   category: loc. verb.
@@ -299,7 +299,7 @@
   category: loc. adv.
   senses:
     - definition: Introduit le premier de deux points que l'on met en parallèle.
-      example: D'une part c'est cher, d'autre part c'est loin.
+      example: D'une part, c'est cher ; d'autre part, c'est loin.
       synonyms: [premièrement, d'abord]
 - lemma: dans le cadre de
   category: loc. prép.
@@ -692,7 +692,7 @@
   category: loc. verb.
   senses:
     - definition: Proposer aux acheteurs.
-      example: Ils vont mettre en vente leur maison.
+      example: Le musée va mettre en vente mille billets supplémentaires.
 - lemma: mise de fonds
   category: loc. nom.
   senses:
@@ -938,7 +938,7 @@
 - lemma: boiter
   category: v.
   senses:
-    - definition: Marcher en penchant le corps d'un côté plus que de l'autre.
+    - definition: Marcher d'un pas inégal, en s'appuyant plus sur une jambe que sur l'autre.
       example: Il boite depuis son accident.
       synonyms: [claudiquer (sout.), clopiner (fam.)]
     - definition: Manquer d'équilibre ou de cohérence.
@@ -962,7 +962,7 @@
 - lemma: irakien
   category: adj.
   senses:
-    - definition: Du pays du Moyen-Orient dont Bagdad est la capitale.
+    - definition: De l'Irak ou de ses habitants.
       example: Le Tigre traverse le territoire irakien.
 - lemma: postmoderne
   category: adj.
@@ -998,7 +998,7 @@
 - lemma: ultraviolet
   category: adj.
   senses:
-    - definition: Se dit d'un rayonnement invisible, de longueur d'onde plus courte que celle de la lumière.
+    - definition: Se dit d'un rayonnement invisible, de longueur d'onde plus courte que celle de la lumière visible.
       example: Les rayons ultraviolets brûlent la peau.
 - lemma: ultraviolet
   category: n.m.
