@@ -16,13 +16,13 @@ export function countOwnUses(entry: MergedEntry, form: string, counts: CorpusCou
   return entry.partOfSpeech === 'noun' ? counts.getAfterDeterminerCount(form) : 0;
 }
 
-/** Returns a function that keeps a word under the well-known name that it is spelled like: "Suisse". */
+/** Returns a function that keeps a word under the well-known names that it is spelled like: "Suisse". */
 export function createFrequencyLimiter(properNouns: ProperNoun[]): (entry: MergedEntry) => number {
   const limits = new Map<string, number>();
   for (const { lemma, forms, frequency } of properNouns) {
     if (frequency < KNOWN_NAME_FREQUENCY) continue;
     for (const form of [lemma, ...forms].filter((name) => CAPITALIZED_FORM_PATTERN.test(name)))
-      limits.set(form, Math.max(limits.get(form) ?? 0, frequency - NAME_MARGIN));
+      limits.set(form, Math.min(limits.get(form) ?? Infinity, frequency - NAME_MARGIN));
   }
   return ({ lemma, edited }) => (edited ? undefined : limits.get(lemma)) ?? Infinity;
 }

@@ -94,10 +94,9 @@ function discountLiteralUses(entry: MergedEntry, frequency: number): number {
 
 /** Such a word owes its count to other uses: "hui" to "aujourd’hui", "week" to "week-end". */
 function isDoubtfulWord(entry: MergedEntry, morphology: Morphology): boolean {
-  if (isFunctionWord(entry)) return false;
-  return (
-    entry.lemma.length === 1 || listSenses(entry).every(isMarginal) || !morphology.isAttested(entry)
-  );
+  if (entry.edited || isFunctionWord(entry)) return false;
+  const isObscure = entry.frequencyBand === null && !morphology.isAttested(entry);
+  return isObscure || entry.lemma.length === 1 || listSenses(entry).every(isMarginal);
 }
 
 function estimateFrequency(

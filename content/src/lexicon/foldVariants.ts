@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { compactText, normalizeText } from '@lutrin/lexicon';
 import { appendToGroup } from '../collections';
 import type { Morphology } from '../morphology/Morphology';
@@ -14,6 +15,7 @@ const DISTINCTIVE_CIRCUMFLEX_PATTERN = /^(?:sûr|mûr|dû|jeûn)/;
 
 /** In Grammalecte's frequency classes, which are powers of ten. */
 const USUAL_SPELLING_CLASS_MARGIN = 2;
+const MAXIMUM_SPELLING_DISTANCE = 2;
 
 /** Returns the word that a sense such as "Variante orthographique de goitre." refers to. */
 export function findReferencedWord({ definition }: LexiconSense): string | undefined {
@@ -24,6 +26,17 @@ export function findReferencedWord({ definition }: LexiconSense): string | undef
 function hasOwnDefinition(entry: DraftEntry): boolean {
   return entry.sections.some((section) =>
     section.senses.some((sense) => !findReferencedWord(sense)),
+  );
+}
+
+/** Grammalecte's classes ignore capitals and phrases, and overrate the 1990 spellings of compounds. */
+function isUsualSpelling(entry: DraftEntry, other: DraftEntry, morphology: Morphology): boolean {
+  return (
+    !/[ \p{Lu}]/u.test(entry.lemma + other.lemma) &&
+    distance(compactText(entry.lemma), compactText(other.lemma)) <= MAXIMUM_SPELLING_DISTANCE &&
+    !morphology.findRecords(entry).some((record) => record.isReformedSpelling) &&
+    (morphology.findFrequencyClass(entry) ?? 0) >=
+      (morphology.findFrequencyClass(other) ?? 0) + USUAL_SPELLING_CLASS_MARGIN
   );
 }
 
@@ -81,11 +94,8 @@ export function foldVariants(entries: DraftEntry[], morphology: Morphology): Dra
   }
 
   function foldRarerSpelling(variant: DraftEntry, target: DraftEntry): void {
-    const isVariantUsual =
-      (morphology.findFrequencyClass(variant) ?? 0) >=
-      (morphology.findFrequencyClass(target) ?? 0) + USUAL_SPELLING_CLASS_MARGIN;
-    if (isVariantUsual) foldPair(target, variant);
-    else foldPair(variant, target);
+    if (isUsualSpelling(variant, target, morphology)) foldPair(target, variant);
+    else if (!variant.edited) foldPair(variant, target);
   }
 
   for (const entry of entries) {
@@ -111,10 +121,9 @@ export function foldVariants(entries: DraftEntry[], morphology: Morphology): Dra
       normalizeText(target?.lemma ?? '') !== normalizeText(entry.lemma)
     )
       target?.variants.add(entry.lemma);
-    else if (entry.edited) continue;
     else if (target && /^(?:Variante|Autre)/.test(firstSense.definition))
       foldRarerSpelling(entry, target);
-    else foldPair(entry, target);
+    else if (!entry.edited) foldPair(entry, target);
   }
 
   const entriesByContent = new Map<string, DraftEntry>();
@@ -124,6 +133,7 @@ export function foldVariants(entries: DraftEntry[], morphology: Morphology): Dra
     const content = `${compactText(entry.lemma)}|${entry.category}|${definition}`;
     const twin = entriesByContent.get(content);
     if (!twin || absorbedEntries.has(twin)) entriesByContent.set(content, entry);
+    else if (entry.edited) foldPair(entry, twin);
     else foldRarerSpelling(entry, twin);
   }
 

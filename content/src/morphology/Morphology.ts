@@ -23,6 +23,8 @@ export interface LemmaRecord {
   frequencyClass: number | null;
   gender: Gender;
   hasAspiratedH: boolean;
+  /** True for a spelling that only the 1990 reform accepts. */
+  isReformedSpelling: boolean;
   /** Grammalecte's verb code, such as "v1_it_q__a". */
   verbCode: string | null;
 }
@@ -115,6 +117,7 @@ export class Morphology {
         frequencyClass: classDigit === undefined ? null : Number(classDigit),
         gender: parseGender(line, 'is:mas', 'is:fem'),
         hasAspiratedH: line.includes('lx:pel'),
+        isReformedSpelling: line.includes('di:R'),
         verbCode: /po:(v\d\S+)/.exec(line)?.[1] ?? null,
       };
       for (const [pattern, partOfSpeech] of GRAMMALECTE_LEMMA_TAGS) {

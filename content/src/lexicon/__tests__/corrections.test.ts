@@ -100,3 +100,13 @@ test('ranks a well-known name before the noun of the same spelling', () => {
   });
   expect(entries.map(({ category }) => category)).toEqual(['nom propre', 'nom masculin']);
 });
+
+test('does not take a 1990 spelling for the usual one', () => {
+  const { entries } = loadFixtureLexicon({
+    motJuste: ['quote-part', 'quotepart'].map((lemma) =>
+      createRecord(lemma, [createReading('nom féminin', ['Part.'])]),
+    ),
+    lemmaRecords: ['quotepart/S.()\tpo:nom\tis:fem\tdi:R\tfq:5'],
+  });
+  expect(entries.map(({ lemma }) => lemma)).toEqual(['quote-part']);
+});
