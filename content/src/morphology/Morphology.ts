@@ -71,7 +71,7 @@ export class Morphology {
 
   /** Empty when no lexicon has the lemma with this part of speech and gender. */
   findForms({ lemma, partOfSpeech, gender }: Headword): string[] {
-    const forms = this.formsByLemma.get(formatKey(lemma, partOfSpeech)) ?? [];
+    const forms = this.findTaggedForms(lemma, partOfSpeech);
     const lemmaGenders = forms.filter(({ form }) => form === lemma).map((tagged) => tagged.gender);
     if (gender === 'masculine' && lemmaGenders.every((other) => other === 'feminine')) return [];
     return forms
@@ -92,6 +92,15 @@ export class Morphology {
 
   isAttested(headword: Headword): boolean {
     return this.findRecords(headword).length > 0 || this.findForms(headword).length > 0;
+  }
+
+  /** Lefff writes "oeil" for "œil". */
+  private findTaggedForms(lemma: string, partOfSpeech: PartOfSpeech): TaggedForm[] {
+    const forms = this.formsByLemma.get(formatKey(lemma, partOfSpeech));
+    if (forms || !lemma.includes('œ')) return forms ?? [];
+    return this.findTaggedForms(lemma.replaceAll('œ', 'oe'), partOfSpeech).map(
+      ({ form, gender }) => ({ form: form.replaceAll('oe', 'œ'), gender }),
+    );
   }
 
   private readGrammalecteForms(filePath: string): void {
