@@ -126,3 +126,12 @@ export function savePulledPage(
     await transaction.run('UPDATE sync_state SET last_sync_at = ?', [now]);
   });
 }
+
+/** Without a linked account, no sync will acknowledge a tombstone, so age alone expires it. */
+export function purgeUnlinkedTombstones(database: UserDatabase, now: number): Promise<void> {
+  return database.run(
+    `DELETE FROM favorites
+     WHERE deleted = 1 AND edited_at < ? AND (SELECT account_id FROM sync_state) IS NULL`,
+    [now - TOMBSTONE_RETENTION_MS],
+  );
+}

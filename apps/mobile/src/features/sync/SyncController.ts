@@ -4,6 +4,7 @@ import {
   createTaskQueue,
   getSyncState,
   linkAccount,
+  purgeUnlinkedTombstones,
   setSyncEnabled,
   type UserDatabase,
 } from '../../database';
@@ -150,7 +151,7 @@ export class SyncController {
     const { signal } = (this.activeSync = new AbortController());
     try {
       const token = await this.loadSession();
-      if (!token) return;
+      if (!token) return await purgeUnlinkedTombstones(database, getTime());
       const client = await this.getOnlineClient();
       onStateChange({ isSyncing: true });
       const context = { database, client, token, signal, getTime };

@@ -1,4 +1,4 @@
-import { TEST_EMAIL } from '../../../../test/TestDevice';
+import { DAY_MS, TEST_EMAIL } from '../../../../test/TestDevice';
 import { SyncError } from '../../../api';
 import {
   advanceTime,
@@ -118,4 +118,28 @@ describe('account deletion', () => {
     await expect(phone.controller.deleteAccount()).rejects.toThrow(SyncError);
     expect(await phone.tokenStore.getToken()).not.toBeNull();
   });
+});
+
+test.each([
+  [29, 1],
+  [31, 0],
+])(
+  'without an account, %i days after a deletion, the row count is %i',
+  async (dayCount, rowCount) => {
+    const device = await createDevice();
+    await device.addWord(1);
+    await device.deleteWord(1);
+    advanceTime(dayCount * DAY_MS);
+    await device.runSync();
+    expect(await device.database.getAll('SELECT 1 FROM favorites')).toHaveLength(rowCount);
+  },
+);
+
+test('a signed-out device keeps an old tombstone for its account', async () => {
+  await shareWords(1);
+  await phone.controller.signOut();
+  await phone.deleteWord(1);
+  advanceTime(31 * DAY_MS);
+  await phone.runSync();
+  expect(await phone.listPending()).toMatchObject([{ refId: 1, deleted: true }]);
 });
