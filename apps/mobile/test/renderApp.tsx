@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../src/root';
 import type { AppServices } from '../src/services';
@@ -44,4 +45,17 @@ export async function pressWord(word: string): Promise<void> {
 export async function swipePage(direction: 'left' | 'right'): Promise<void> {
   const event = { translationX: direction === 'left' ? -600 : 600, velocityX: 0 };
   await act(async () => fireGestureHandler(getByGestureTestId('page-turn'), [event]));
+}
+
+/** Delivers `url` to the app that `renderApp` started with `services`. */
+export async function sendLink({ subscribeToLinks }: AppServices, url: string): Promise<void> {
+  await waitFor(() => expect(subscribeToLinks).toHaveBeenCalled());
+  await act(async () => jest.mocked(subscribeToLinks).mock.lastCall![0](url));
+}
+
+/** The size persists until the end of the test file. */
+export async function setTabletOrientation(orientation: 'portrait' | 'landscape'): Promise<void> {
+  const [width, height] = orientation === 'portrait' ? [820, 1180] : [1180, 820];
+  const window = { width, height, scale: 2, fontScale: 1 };
+  await act(async () => Dimensions.set({ window, screen: window }));
 }

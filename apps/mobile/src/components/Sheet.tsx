@@ -44,6 +44,7 @@ export function Sheet({ accessibilityLabel, onClose, children }: SheetProps): Re
   const styles = useStyles();
   const { interceptBackButton } = useServices();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
 
@@ -51,14 +52,19 @@ export function Sheet({ accessibilityLabel, onClose, children }: SheetProps): Re
     const sheet = sheetRef.current;
     Keyboard.dismiss();
     sheet?.present();
-    return () => sheet?.dismiss();
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      sheet?.dismiss();
+    };
   }, []);
   useEffect(() => interceptBackButton(onClose), [interceptBackButton, onClose]);
 
   return (
     <BottomSheetModal
       ref={sheetRef}
-      onDismiss={onClose}
+      // The library also reports the dismissal that follows an unmount, as on rotation.
+      onDismiss={() => isMounted.current && onClose()}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}

@@ -1,4 +1,4 @@
-import { findArticle, lookupToken } from '@lutrin/lexicon';
+import { findArticle, getEntry, lookupToken } from '@lutrin/lexicon';
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,8 +19,9 @@ export function useDeepLinks(
   useEffect(() => {
     if (!isReady) return;
 
-    async function openWord(word: string): Promise<void> {
-      const [entry] = (await lookupToken(database, word)).results;
+    async function openWord(word: string, entryId?: number): Promise<void> {
+      const linkedEntry = entryId === undefined ? null : await getEntry(database, entryId);
+      const entry = linkedEntry ?? (await lookupToken(database, word)).results[0];
       if (entry) {
         const params = {
           entryId: entry.id,
@@ -53,7 +54,7 @@ export function useDeepLinks(
     }
 
     async function openTarget(target: LinkTarget): Promise<void> {
-      if (target.kind === 'word') await openWord(target.word);
+      if (target.kind === 'word') await openWord(target.word, target.entryId);
       else if (target.kind === 'article') await openArticle(target.slug);
       else reportUnknownLink();
     }

@@ -99,7 +99,7 @@ const SUMMARY_SQL = `SELECT ${buildJsonObject({
   entry: buildJsonObject(getEntryFields('e')),
   homographs: selectJsonArray(
     { id: 'h.id', lemma: 'h.lemma', category: 'h.category', qualifier: 'h.qualifier' },
-    'entries h WHERE h.normalized = e.normalized AND lower(h.lemma) = lower(e.lemma)',
+    'entries h WHERE h.normalized = e.normalized',
     'h.key',
   ),
   cards: CARDS,
@@ -110,7 +110,11 @@ const SUMMARY_SQL = `SELECT ${buildJsonObject({
 export async function getSummary(database: SqlDatabase, entryId: number): Promise<Summary | null> {
   const stored = await queryJson<StoredSummary>(database, SUMMARY_SQL, [entryId]);
   if (!stored) return null;
-  const { entry, homographs, cards, verbProfile } = stored;
+  const { entry, cards, verbProfile } = stored;
+  // SQLite's lower() converts only ASCII letters.
+  const homographs = stored.homographs.filter(
+    ({ lemma }) => lemma.toLowerCase() === entry.lemma.toLowerCase(),
+  );
   const conjugation = verbProfile
     ? getConjugationExcerpt(verbProfile)
     : { count: 0, excerpt: null };

@@ -1,4 +1,4 @@
-import type { EntryRow } from '@lutrin/lexicon';
+import type { EntryRow, Homograph } from '@lutrin/lexicon';
 import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,6 +7,7 @@ import { IconButton, Screen, SearchHeader, SplitView, StateView } from '../../co
 import { useDebouncedValue } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { durations, useLayout } from '../../theme';
+import { useRecordView } from '../history';
 import { SummaryPane } from '../summary';
 import { ResultList } from './ResultList';
 import { SearchHome } from './SearchHome';
@@ -18,6 +19,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   const { isSplit } = useLayout();
   const query = useSelector(selectQuery);
   const selection = useSelector(selectSelection);
+  const recordView = useRecordView();
   const searchedQuery = useDebouncedValue(query, durations.searchDebounce).trim();
 
   useEffect(() => {
@@ -25,23 +27,32 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   }, [dispatch, route.params]);
 
   const openEntry = useCallback(
-    ({ id, matchedForm }: EntryRow, resultQuery = '') => {
+    ({ id, lemma, matchedForm }: EntryRow, resultQuery = '') => {
       const params = { entryId: id, query: resultQuery, matchedForm: matchedForm ?? undefined };
       Keyboard.dismiss();
       dispatch(setSelection(params));
-      if (!isSplit) navigation.push('Summary', params);
+      if (isSplit) recordView({ id, lemma }, resultQuery);
+      else navigation.push('Summary', params);
     },
-    [dispatch, isSplit, navigation],
+    [dispatch, isSplit, navigation, recordView],
+  );
+
+  const selectHomograph = useCallback(
+    (homograph: Homograph) => {
+      dispatch(setSelection({ entryId: homograph.id, query: selection?.query }));
+      recordView(homograph, selection?.query);
+    },
+    [dispatch, recordView, selection?.query],
   );
 
   const detail = useMemo(
     () =>
       selection ? (
-        <SummaryPane key={selection.entryId} {...selection} />
+        <SummaryPane key={selection.entryId} {...selection} onSelectHomograph={selectHomograph} />
       ) : (
         <StateView icon="book" title={t('paneTitle')} body={t('paneBody')} />
       ),
-    [selection, t],
+    [selectHomograph, selection, t],
   );
 
   return (

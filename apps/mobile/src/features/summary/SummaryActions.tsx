@@ -11,7 +11,9 @@ export function SummaryActions({ entry }: { entry: Entry }): ReactElement {
 
   function shareEntry(): void {
     const { lemma, category, definition } = entry;
-    shareText(t('shareText', { lemma, category, definition, url: createWordLink(lemma) }));
+    shareText(
+      t('shareText', { lemma, category, definition, url: createWordLink(lemma, entry.id) }),
+    );
   }
 
   return (

@@ -1,4 +1,9 @@
-import { DICTIONARY_NAMES, type DictionaryName, type Summary } from '@lutrin/lexicon';
+import {
+  DICTIONARY_NAMES,
+  type DictionaryName,
+  type Homograph,
+  type Summary,
+} from '@lutrin/lexicon';
 import chunk from 'lodash/chunk';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +12,6 @@ import { ChipStrip, Column, QueryView, Skeleton, SkeletonBlock } from '../../com
 import { useMeasuredWidth } from '../../hooks';
 import { useAppNavigation, type StackParamList } from '../../navigation';
 import { createStyles, getColumnCount, sizes, spacing, useLayout } from '../../theme';
-import { useRecordView } from '../history';
 import { formatAlternative } from '../lookup';
 import { DictionaryCard } from './DictionaryCard';
 import { SummaryHeading } from './SummaryHeading';
@@ -25,7 +29,9 @@ function createRows(columnCount: number): DictionaryName[][] {
   ];
 }
 
-type SummaryViewProps = StackParamList['Summary'] & { onSelectHomograph(entryId: number): void };
+export type SummaryViewProps = StackParamList['Summary'] & {
+  onSelectHomograph(homograph: Homograph): void;
+};
 
 export function SummaryView(props: SummaryViewProps): ReactElement {
   const query = useSummary(props.entryId);
@@ -46,7 +52,6 @@ export function SummaryView(props: SummaryViewProps): ReactElement {
 
 function LoadedSummary({
   summary,
-  query,
   matchedForm,
   onSelectHomograph,
 }: SummaryViewProps & { summary: Summary }): ReactElement {
@@ -56,7 +61,7 @@ function LoadedSummary({
   const { fontScale, isShort } = useLayout();
   const [width, handleLayout] = useMeasuredWidth();
   const { entry, homographs, cards } = summary;
-  useRecordView(entry, query);
+
   const columnCount = getColumnCount(
     width - 2 * spacing.xl,
     MIN_CARD_WIDTH * fontScale,
@@ -93,7 +98,9 @@ function LoadedSummary({
               label: formatAlternative(homograph, entry.lemma),
             }))}
             value={entry.id}
-            onChange={onSelectHomograph}
+            onChange={(id) =>
+              onSelectHomograph(homographs.find((homograph) => homograph.id === id) ?? entry)
+            }
           />
         </Column>
       )}

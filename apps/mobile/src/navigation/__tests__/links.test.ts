@@ -14,5 +14,9 @@ test.each([
 });
 
 test('a word link survives reserved characters', () => {
-  expect(parseLink(createWordLink('et/ou ?'))).toEqual({ kind: 'word', word: 'et/ou ?' });
+  expect(parseLink(createWordLink('et/ou ?', 7))).toEqual({
+    kind: 'word',
+    word: 'et/ou ?',
+    entryId: 7,
+  });
 });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openWord, pressControl, renderApp, typeQuery } from '../../../../test/renderApp';
+import { openWord, pressControl, renderApp, sendLink, typeQuery } from '../../../../test/renderApp';
 import { createUserData, failWrites } from '../../../../test/userData';
 import { addHistoryItem, countHistoryItems, listHistoryItems } from '../../../database';
 
@@ -77,4 +77,17 @@ test('a failed deletion is shown, and the row stays', async () => {
   await pressControl('Supprimer ancien');
   expect(await screen.findByText(/^Enregistrement impossible/)).toBeOnTheScreen();
   expect(screen.getByText('ancien')).toBeOnTheScreen();
+});
+
+test('a link that replaces an open Summary keeps the query of the previous item', async () => {
+  const { database, userDatabaseFile } = await createUserData();
+  const services = await renderApp({ userDatabaseFile });
+  await openWord('table');
+  await sendLink(services, 'lutrin://mot/erreur');
+  await waitFor(async () =>
+    expect(await listHistoryItems(database, { offset: 0, limit: 10 })).toMatchObject([
+      { label: 'erreur', query: 'erreur' },
+      { label: 'table', query: 'table' },
+    ]),
+  );
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { extendContent, selectKey } from '../../../../test/extendedContent';
 import { openWord, pressControl, renderApp } from '../../../../test/renderApp';
 
 test('the Summary has eleven cards', async () => {
@@ -51,6 +52,17 @@ test('the entry is shared with its link', async () => {
   await openWord('lumière');
   await pressControl('Partager cette entrée');
   expect(shareText).toHaveBeenCalledWith(
-    expect.stringMatching(/^lumière, nom féminin\n.+lutrin:\/\/mot\/lumi%C3%A8re$/s),
+    expect.stringMatching(/^lumière, nom féminin\n.+lutrin:\/\/mot\/lumi%C3%A8re\?id=\d+$/s),
   );
+});
+
+test('a lemma that differs by an accented capital is a homograph', async () => {
+  await renderApp(
+    extendContent(
+      `UPDATE entries SET lemma = 'École', normalized = 'ecole', qualifier = 'institution'
+       WHERE key = ${selectKey('table')}`,
+    ),
+  );
+  await openWord('école');
+  expect(screen.getByRole('tab', { name: 'École, institution' })).toBeOnTheScreen();
 });
