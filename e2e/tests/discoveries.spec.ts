@@ -27,7 +27,6 @@ test('a swipe brings the next card, and the opposite swipe brings the first one 
 
   await app.swipe(card, 'left');
   await expect(card.getByRole('heading')).not.toHaveText(firstWord);
-  await expect(page.getByText(firstWord, { exact: true }).and(page.locator('h1'))).toHaveCount(0);
   await app.swipe(card, 'right');
 
   await expect(card.getByRole('heading')).toHaveText(firstWord);

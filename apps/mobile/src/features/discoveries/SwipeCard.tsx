@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -26,16 +26,15 @@ interface SwipeCardProps {
   children: ReactNode;
 }
 
-export function SwipeCard({ exitDirection, onSwipe, children }: SwipeCardProps): ReactNode {
+export function SwipeCard({ exitDirection, onSwipe, children }: SwipeCardProps): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const offset = useSharedValue(0);
   const opacity = useSharedValue(1);
-  const [hasExited, setHasExited] = useState(false);
 
   useEffect(() => {
     if (!exitDirection) return;
-    opacity.set(withTiming(0, EXIT_TIMING, () => scheduleOnRN(setHasExited, true)));
+    opacity.set(withTiming(0, EXIT_TIMING));
     if (!isMotionReduced)
       offset.set(
         withTiming(exitDirection === 'next' ? -EXIT_DISTANCE : EXIT_DISTANCE, EXIT_TIMING),
@@ -65,7 +64,6 @@ export function SwipeCard({ exitDirection, onSwipe, children }: SwipeCardProps):
     ],
   }));
 
-  if (hasExited) return null;
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View
