@@ -26,15 +26,11 @@ export function LookupContent({ target, ...actions }: LookupContentProps): React
   const query = useLookupQuery(target);
   return (
     <QueryView query={query} skeleton={<RowsSkeleton rowCount={2} lineCount={2} />}>
-      {({ results, suggestions }) =>
+      {({ results, suggestions, token }) =>
         results[0] ? (
           <Candidates firstEntry={results[0]} entries={results} {...actions} />
         ) : (
-          <UnknownWord
-            word={'token' in target ? target.token : ''}
-            suggestions={suggestions}
-            onClose={actions.onClose}
-          />
+          <UnknownWord word={token} suggestions={suggestions} onClose={actions.onClose} />
         )
       }
     </QueryView>

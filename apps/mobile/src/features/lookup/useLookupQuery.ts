@@ -3,13 +3,16 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useContentQuery } from '../../services';
 import type { LookupTarget } from './lookupContext';
 
-export function useLookupQuery(target: LookupTarget): UseQueryResult<TokenLookup> {
+/** The result carries its `token`, since it stays on screen while the next target loads. */
+export function useLookupQuery(
+  target: LookupTarget,
+): UseQueryResult<TokenLookup & { token: string }> {
   return useContentQuery(
     ['lookup', target],
     async (database) =>
       'token' in target
-        ? lookupToken(database, target.token)
-        : { results: await getEntries(database, [target.entryId]), suggestions: [] },
+        ? { ...(await lookupToken(database, target.token)), token: target.token }
+        : { results: await getEntries(database, [target.entryId]), suggestions: [], token: '' },
     { keepsPreviousData: true },
   );
 }

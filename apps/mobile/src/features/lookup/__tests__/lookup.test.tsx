@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { extendContent, selectKey } from '../../../../test/extendedContent';
+import { gateReads } from '../../../../test/gateReads';
 import { openDictionary, pressControl, pressWord, renderApp } from '../../../../test/renderApp';
 
 async function tapInDefinition(word: string) {
@@ -43,4 +44,18 @@ test('the back button closes the sheet and stays on the page', async () => {
   await act(async () => jest.mocked(interceptBackButton).mock.lastCall![0]());
   await waitFor(() => expect(screen.queryByLabelText('Fermer')).toBeNull());
   expect(screen.getByRole('heading', { name: 'L’essentiel' })).toBeOnTheScreen();
+});
+
+test('a pending lookup does not show its word as unknown', async () => {
+  const content = extendContent(
+    `UPDATE senses SET definition = 'lumiaire homme' WHERE entry_key = ${selectKey('erreur')}`,
+  );
+  await renderApp(gateReads('homme', () => new Promise(() => {}), content));
+  await openDictionary('erreur', 'Définitions');
+  await pressWord('lumiaire');
+  await screen.findByText('Ce mot ne figure pas dans le dictionnaire.');
+
+  await pressWord('homme');
+
+  expect(screen.queryByRole('heading', { name: 'homme' })).toBeNull();
 });
