@@ -40,16 +40,25 @@
   senses:
     - definition: Rayonnement qui rend les choses visibles.
       example: La lumière du matin entre dans la chambre.
-      synonyms: [clarté, lueur, éclat]
+      synonyms: [clarté, lueur, éclat, luminosité, rayonnement, brillance]
       antonyms: [obscurité, ombre]
     - definition: Appareil ou installation qui éclaire.
       example: Éteins la lumière en sortant.
-      synonyms: [lampe, éclairage]
+      synonyms: [lampe, éclairage, électricité, loupiote (fam.)]
+    - definition: Ce qui rend une affaire compréhensible.
+      labels: [figuré]
+      example: Ce témoignage apporte une lumière nouvelle sur l'accident.
+      synonyms: [éclairage, éclaircissement, explication]
     - definition: Au pluriel, savoir qui aide à comprendre.
       labels: [figuré]
       example: J'ai besoin de vos lumières.
-      synonyms: [connaissance]
+      synonyms: [connaissance, compétence]
+    - definition: Personne d'une grande intelligence, surtout dans une phrase négative.
+      labels: [familier]
+      example: Il est serviable, mais ce n'est pas une lumière.
+      synonyms: [génie, aigle, phénix]
   analogies:
+    jeux de lumière: [reflet, halo, rayon, pénombre, contre-jour, clair-obscur, miroitement]
     sources de lumière: [soleil, lampe, bougie, phare, projecteur, lanterne, torche]
     émettre de la lumière: [briller, luire, scintiller, étinceler, éblouir, éclairer]
 - lemma: lundi

@@ -29,6 +29,10 @@ export const DICTIONARY_SCENES: Scenes = {
   'search-suggestions': (app) => searchAndWait(app, 'erruers', 'Vouliez-vous dire'),
   'search-meaning': (app) => searchAndWait(app, 'peur des araignées', 'Par le sens'),
   'search-empty': (app) => searchAndWait(app, 'zzzqqqxxx', 'Aucun résultat'),
+  'search-keyboard': async (app) => {
+    await searchAndWait(app, 'zzzqqqxxx', 'Aucun résultat');
+    await app.reserveKeyboardSpace();
+  },
   'search-wildcard-only': (app) => searchAndWait(app, '*', 'Ajoutez au moins une lettre'),
   'search-loading': async (app) => {
     await app.page.route('**/databases/content', () => undefined);

@@ -103,6 +103,11 @@ export const USER_DATA_SCENES: Scenes = {
     await openSettings(app);
     await app.getButton('Se connecter').click();
   },
+  'sign-in-keyboard': async (app) => {
+    await openSettings(app);
+    await app.getButton('Se connecter').click();
+    await app.reserveKeyboardSpace();
+  },
   'sign-in-wrong-code': async (app) => {
     await openSettings(app);
     await submitEmail(app, EMAIL);

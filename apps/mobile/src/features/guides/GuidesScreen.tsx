@@ -35,7 +35,7 @@ export function GuidesScreen({ navigation }: ScreenProps<'Guides'>): ReactElemen
   const listProps = { selectedId: isSplit ? selectedId : null, onSelect: openArticle };
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <SplitView detail={isSplit ? detail : null}>
         <SearchHeader
           title={t('title')}

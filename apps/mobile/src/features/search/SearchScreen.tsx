@@ -56,7 +56,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   );
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <SplitView detail={isSplit ? detail : null}>
         <SearchHeader
           title={t('title')}
