@@ -38,7 +38,7 @@ export function MergeStep({
         onPress={() => chooseMerge(false)}
       />
       <AppText variant="footnote" color="textTertiary">
-        {t('merge.footnote', { previousEmail })}
+        {t('merge.footnote', { count: favoriteCount, previousEmail })}
       </AppText>
     </>
   );
