@@ -35,7 +35,7 @@ export class AppDriver {
     );
   }
 
-  /** Prepares stored data behind the app's back. Launch again afterwards. */
+  /** Writes to the user database without invalidating the app's queries. Launch again afterwards. */
   async executeUserSql(sql: string): Promise<void> {
     const data = { method: 'executeScript', sql };
     await this.page.request.post(`${this.previewUrl}/databases/user/${this.deviceId}`, {

@@ -14,7 +14,7 @@ interface PullPosition {
   resetStartedAt?: number;
 }
 
-export function getFavoriteKey({ kind, refId }: Pick<Favorite, 'kind' | 'refId'>): string {
+function getFavoriteKey({ kind, refId }: Pick<Favorite, 'kind' | 'refId'>): string {
   return `${kind}:${refId}`;
 }
 

@@ -19,7 +19,7 @@ function serializeVersions(favorites: Favorite[]): string {
   return JSON.stringify(favorites.map((row) => [row.kind, row.refId, Date.parse(row.updatedAt)]));
 }
 
-/** Lists deletions first, since they free room in a full account. */
+/** Lists deletions first, since they free capacity in a full account. */
 export async function listPendingFavorites(
   database: SqlDatabase,
   limit: number,

@@ -10,7 +10,7 @@ class IntegrityError extends Error {}
 
 export interface OpenedUserDatabase {
   userDatabase: UserDatabase;
-  /** True when a corrupt file was renamed and an empty database took its place. */
+  /** True when a corrupt file was renamed and an empty database replaced it. */
   wasQuarantined: boolean;
 }
 

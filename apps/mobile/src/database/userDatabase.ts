@@ -7,7 +7,7 @@ export type Transaction = Omit<WritableDatabase, 'close'>;
 export interface UserDatabase extends SqlDatabase {
   /** Runs one statement in its own transaction. */
   run(sql: string, parameters?: SqlValue[]): Promise<void>;
-  /** `work` must use only its `transaction`: a call on the database would wait for it forever. */
+  /** `work` must use only its `transaction`: a call on the database would deadlock. */
   runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
 }
 

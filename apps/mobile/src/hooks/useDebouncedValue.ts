@@ -3,10 +3,10 @@ import { useEffect, useMemo, useState } from 'react';
 
 export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
-  const update = useMemo(() => debounce(setDebouncedValue, delayMs), [delayMs]);
+  const updateValue = useMemo(() => debounce(setDebouncedValue, delayMs), [delayMs]);
   useEffect(() => {
-    update(value);
-  }, [update, value]);
-  useEffect(() => () => update.cancel(), [update]);
+    updateValue(value);
+  }, [updateValue, value]);
+  useEffect(() => () => updateValue.cancel(), [updateValue]);
   return debouncedValue;
 }

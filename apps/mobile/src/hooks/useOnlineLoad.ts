@@ -9,7 +9,7 @@ export interface OnlineLoad {
   isStarted: boolean;
   handleLoad(): void;
   handleError(): void;
-  retry(): void;
+  retryLoad(): void;
 }
 
 const LOAD_TIMEOUT_MS = 20_000;
@@ -41,6 +41,6 @@ export function useOnlineLoad(): OnlineLoad {
       [],
     ),
     handleError: useCallback(() => setStatus('failed'), []),
-    retry: useCallback(() => setStatus('checking'), []),
+    retryLoad: useCallback(() => setStatus('checking'), []),
   };
 }

@@ -1,14 +1,10 @@
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
-const LOCALE = 'fr-FR';
+import { getDayNumber } from '@lutrin/lexicon';
 
-function getLocalDayNumber(timestamp: number): number {
-  const date = new Date(timestamp);
-  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / MS_PER_DAY;
-}
+const LOCALE = 'fr-FR';
 
 /** Counts the local midnights from `timestamp` to `laterTimestamp`. */
 export function getDayDifference(timestamp: number, laterTimestamp: number): number {
-  return getLocalDayNumber(laterTimestamp) - getLocalDayNumber(timestamp);
+  return getDayNumber(new Date(laterTimestamp)) - getDayNumber(new Date(timestamp));
 }
 
 /** "14:02". Built by hand, since Intl is slow on Hermes and each history row needs one. */

@@ -16,7 +16,7 @@ import { useLaunch } from './useLaunch';
 export function App({ services }: { services: AppServices }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [launchState, retryLaunch] = useLaunch(services);
-  // System fonts are better than no app.
+  // After `fontError`, the app starts with the system fonts.
   const areFontsSettled = areFontsLoaded || fontError !== null;
   const hasScreen = areFontsSettled && launchState.status !== 'opening';
 

@@ -24,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const isSelected = index === state.index;
           const color = isSelected ? 'accentText' : 'textTertiary';
           function handlePress(): void {
-            // The selected tab's stack hears this event and returns to its first screen.
+            // The selected tab's stack receives this event and returns to its first screen.
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
             if (!isSelected) navigation.navigate(name);
           }

@@ -25,16 +25,16 @@ async function openDatabases(
 /** Opens the databases. Returns the progress and a function that tries again after a failure. */
 export function useLaunch(services: AppServices): [LaunchState, () => void] {
   const [state, setState] = useState<LaunchState>({ status: 'opening' });
-  const launch = useCallback(() => {
+  const startLaunch = useCallback(() => {
     openDatabases(services, () => setState({ status: 'installing' })).then(
       (databases) => setState({ status: 'ready', databases }),
       (error: unknown) => setState({ status: 'failed', error }),
     );
   }, [services]);
-  useEffect(launch, [launch]);
-  const retry = useCallback(() => {
+  useEffect(startLaunch, [startLaunch]);
+  const retryLaunch = useCallback(() => {
     setState({ status: 'opening' });
-    launch();
-  }, [launch]);
-  return [state, retry];
+    startLaunch();
+  }, [startLaunch]);
+  return [state, retryLaunch];
 }

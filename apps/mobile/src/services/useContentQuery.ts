@@ -3,7 +3,6 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useContentDatabase } from './context';
 
 interface ContentQueryOptions {
-  isEnabled?: boolean;
   /** Shows the previous key's data until the new key's data arrives. */
   keepsPreviousData?: boolean;
 }
@@ -12,13 +11,12 @@ interface ContentQueryOptions {
 export function useContentQuery<Result>(
   key: readonly unknown[],
   readContent: (database: SqlDatabase) => Promise<Result>,
-  { isEnabled = true, keepsPreviousData = false }: ContentQueryOptions = {},
+  { keepsPreviousData = false }: ContentQueryOptions = {},
 ): UseQueryResult<Result> {
   const database = useContentDatabase();
   return useQuery({
     queryKey: ['content', ...key],
     queryFn: () => readContent(database),
-    enabled: isEnabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     staleTime: Infinity,
   });

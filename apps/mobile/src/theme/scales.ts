@@ -1,7 +1,6 @@
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 
 export const radii = {
-  mark: 4,
   field: 12,
   row: 14,
   button: 16,

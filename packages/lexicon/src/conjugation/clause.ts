@@ -95,7 +95,7 @@ function formatInvertedSubject({ personIndex, subject, head }: Clause): string {
   return `${needsEuphonicT ? '-t' : ''}-${subject}`;
 }
 
-/** Places the pronouns, the negation and the question mark around the verb. */
+/** Arranges the pronouns, the negation and the question mark around the verb. */
 export function composeClause(
   clause: Clause,
   profile: VerbProfile,

@@ -31,7 +31,7 @@ async function getPoolSize(database: SqlDatabase, mode: DiscoveryMode): Promise<
  * Returns a function that draws uniformly from a mode's pool, and never one of its last 50 draws.
  * It resolves to null when the pool is empty.
  */
-export function createDiscoveryDrawer(
+export function createDiscoverySampler(
   database: SqlDatabase,
   mode: DiscoveryMode,
   random: Random = Math.random,

@@ -13,7 +13,7 @@ export interface GameQuestion {
 
 export type GuessVerdict = 'correct' | 'synonym' | 'wrong';
 
-export const QUESTION_COUNT = 10;
+const QUESTION_COUNT = 10;
 export const MAX_POINTS = 10;
 const MIN_POINTS = 2;
 const HINT_COST = 2;

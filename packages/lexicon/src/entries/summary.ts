@@ -34,7 +34,7 @@ function countRows(rows: string): string {
   return `(SELECT count(*) FROM ${rows})`;
 }
 
-/** Joins the first items of `rows`. An offensive target `t` is never volunteered. */
+/** Joins the first items of `rows`. An offensive target `t` is excluded. */
 function joinFirstItems(item: string, rows: string, orderBy: string): string {
   return `(SELECT group_concat(item, ', ') FROM (SELECT DISTINCT ${item} AS item FROM ${rows}
     AND NOT t.is_offensive ORDER BY ${orderBy} LIMIT ${EXCERPT_ITEM_COUNT}))`;

@@ -28,7 +28,7 @@ export function splitWords(text: string): string[] {
   return text.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-/** Returns the key under which "porte-monnaie", "porte monnaie" and "portemonnaie" meet. */
+/** Returns the key that "porte-monnaie", "porte monnaie" and "portemonnaie" share. */
 export function removeSeparators(normalized: string): string {
   return normalized.replace(/[ ’.,!-]/g, '');
 }

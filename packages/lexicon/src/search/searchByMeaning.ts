@@ -14,7 +14,7 @@ const MAX_SENSE_COUNT = 20;
 const MATCHES_SQL = `SELECT rowid AS key FROM meaning_index WHERE meaning_index MATCH ?`;
 const FIRST_MATCHES_SQL = `ORDER BY rowid LIMIT ${MAX_SENSE_COUNT}`;
 
-/** The relaxed query runs only when the strict one leaves room in the list. */
+/** The relaxed query runs only when the strict one returns fewer rows than the limit. */
 const MEANING_SQL = `WITH strict AS MATERIALIZED (${MATCHES_SQL} ${FIRST_MATCHES_SQL}),
   relaxed AS (${MATCHES_SQL} AND (SELECT count(*) FROM strict) < ${MAX_MEANING_RESULT_COUNT}
     ${FIRST_MATCHES_SQL})

@@ -12,9 +12,9 @@ import type { Deck } from './useDeck';
 export function CardStack({ deck, mode }: { deck: Deck; mode: DiscoveryMode }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('discoveries');
-  const { status, current, outgoing, moveCount, move, retry } = deck;
+  const { status, current, outgoing, moveCount, moveCard, retryDraw } = deck;
 
-  if (status === 'failed') return <ReadErrorView onRetry={retry} />;
+  if (status === 'failed') return <ReadErrorView onRetry={retryDraw} />;
   if (status === 'empty')
     return <StateView icon="discoveries" title={t('emptyTitle')} body={t('emptyBody')} />;
 
@@ -24,7 +24,7 @@ export function CardStack({ deck, mode }: { deck: Deck; mode: DiscoveryMode }): 
     exitDirection: DeckDirection | null,
   ): ReactElement {
     return (
-      <SwipeCard key={key} exitDirection={exitDirection} onSwipe={move}>
+      <SwipeCard key={key} exitDirection={exitDirection} onSwipe={moveCard}>
         <DiscoveryCard discovery={card} mode={mode} />
       </SwipeCard>
     );

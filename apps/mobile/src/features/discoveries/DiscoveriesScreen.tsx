@@ -45,7 +45,7 @@ export function DiscoveriesScreen({ navigation }: ScreenProps<'Discoveries'>): R
                 icon="undo"
                 accessibilityLabel={t('previous')}
                 disabled={deck.index === 0}
-                onPress={() => deck.move('previous')}
+                onPress={() => deck.moveCard('previous')}
               />
               <Button
                 label={t('play')}
@@ -59,7 +59,7 @@ export function DiscoveriesScreen({ navigation }: ScreenProps<'Discoveries'>): R
                 label={t('next')}
                 isPill
                 isDisabled={!deck.current}
-                onPress={() => deck.move('next')}
+                onPress={() => deck.moveCard('next')}
                 style={styles.button}
               />
             </View>

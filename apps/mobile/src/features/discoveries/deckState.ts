@@ -8,7 +8,7 @@ export interface DeckState {
   index: number;
   /** Counts the moves, so that each showing of a card has its own React key. */
   moveCount: number;
-  /** The card that the last move sent away. */
+  /** The card that the last move replaced. */
   outgoing: { card: Discovery; direction: DeckDirection } | null;
 }
 

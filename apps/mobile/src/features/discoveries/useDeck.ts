@@ -1,4 +1,4 @@
-import { createDiscoveryDrawer, type Discovery, type DiscoveryMode } from '@lutrin/lexicon';
+import { createDiscoverySampler, type Discovery, type DiscoveryMode } from '@lutrin/lexicon';
 import memoize from 'lodash/memoize';
 import { useCallback, useEffect, useMemo, useReducer } from 'react';
 import { useContentDatabase } from '../../services';
@@ -6,16 +6,16 @@ import { deckReducer, EMPTY_DECK, type DeckDirection, type DeckState } from './d
 
 export interface Deck extends DeckState {
   current: Discovery | undefined;
-  move(direction: DeckDirection): void;
-  retry(): void;
+  moveCard(direction: DeckDirection): void;
+  retryDraw(): void;
 }
 
 /** Draws the selected mode's cards, one ahead, so that the next card shows at once. */
 export function useDeck(mode: DiscoveryMode): Deck {
   const database = useContentDatabase();
-  // Each mode keeps its drawer, and so its recent draws, for as long as the tab lives.
-  const getDrawer = useMemo(
-    () => memoize((drawnMode: DiscoveryMode) => createDiscoveryDrawer(database, drawnMode)),
+  // Each mode keeps its sampler, and so its recent draws, for as long as the tab is mounted.
+  const getSampler = useMemo(
+    () => memoize((drawnMode: DiscoveryMode) => createDiscoverySampler(database, drawnMode)),
     [database],
   );
   const [decks, dispatch] = useReducer(deckReducer, {});
@@ -25,19 +25,19 @@ export function useDeck(mode: DiscoveryMode): Deck {
   useEffect(() => {
     if (!needsCard) return;
     dispatch({ type: 'drawStarted', mode });
-    getDrawer(mode)().then(
+    getSampler(mode)().then(
       (card) => dispatch({ type: 'drawSucceeded', mode, card }),
       () => dispatch({ type: 'drawFailed', mode }),
     );
-  }, [getDrawer, mode, needsCard, deck.cards]);
+  }, [getSampler, mode, needsCard, deck.cards]);
 
   return {
     ...deck,
     current: deck.cards[deck.index],
-    move: useCallback(
+    moveCard: useCallback(
       (direction: DeckDirection) => dispatch({ type: 'moved', mode, direction }),
       [mode],
     ),
-    retry: () => dispatch({ type: 'retried', mode }),
+    retryDraw: () => dispatch({ type: 'retried', mode }),
   };
 }

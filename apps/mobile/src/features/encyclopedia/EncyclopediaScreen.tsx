@@ -20,7 +20,7 @@ export function EncyclopediaScreen({ route }: ScreenProps<'Encyclopedia'>): Reac
   const { t } = useTranslation(['encyclopedia', 'common']);
   const { WebView } = useServices();
   const openExternalUrl = useOpenExternalUrl();
-  const { status, isStarted, handleLoad, handleError, retry } = useOnlineLoad();
+  const { status, isStarted, handleLoad, handleError, retryLoad } = useOnlineLoad();
   const { title } = route.params;
   const url = createArticleUrl(title);
 
@@ -58,7 +58,7 @@ export function EncyclopediaScreen({ route }: ScreenProps<'Encyclopedia'>): Reac
             icon="offline"
             title={t('offlineTitle')}
             body={t(status === 'offline' ? 'offlineBody' : 'failedBody', { title })}
-            action={{ label: t('common:retry'), onPress: retry }}
+            action={{ label: t('common:retry'), onPress: retryLoad }}
           />
         )}
       </View>

@@ -32,7 +32,9 @@ export function QuestionView({ state, question, dispatch }: QuestionViewProps): 
   const { answer, category, definition } = question;
   const hasAnswer = isAnswered(state);
   const count = getPoints(hintCount);
-  const message = feedback ? t(`feedback.${feedback}`, { count, answer }) : t('stake', { count });
+  const message = feedback
+    ? t(`feedback.${feedback}`, { count, answer })
+    : t('availablePoints', { count });
   const messageColor = feedback ? FEEDBACK_COLORS[feedback] : 'textSecondary';
   const width = isShort ? 'wideColumn' : 'readingColumn';
   const advanceGame = (): void => dispatch({ type: hasAnswer ? 'continued' : 'submitted' });

@@ -23,7 +23,7 @@ import { FavoriteButton } from '../favorites';
 import { countCorrect, getScore, type Outcome } from './gameState';
 import { ScoreRing } from './ScoreRing';
 
-function getPraiseLevel(scoreFraction: number): 'high' | 'medium' | 'low' {
+function getScoreLevel(scoreFraction: number): 'high' | 'medium' | 'low' {
   if (scoreFraction >= 0.8) return 'high';
   return scoreFraction >= 0.4 ? 'medium' : 'low';
 }
@@ -60,7 +60,7 @@ export function ResultsView({
             <ScoreRing score={score} total={total} />
             <View style={styles.verdict}>
               <AppText variant="title" role="heading" aria-level={2} isCentered>
-                {t(`praise.${getPraiseLevel(score / total)}`)}
+                {t(`scoreLevels.${getScoreLevel(score / total)}`)}
               </AppText>
               <AppText color="textSecondary" isCentered>
                 {t('foundCount', { count: countCorrect(outcomes), total: outcomes.length })}

@@ -31,7 +31,7 @@ export function PlaceMap({ title, place }: { title: string; place: GeoPlace }): 
   const styles = useStyles();
   const { t } = useTranslation(['map', 'common']);
   const { MapView } = useServices();
-  const { status, isStarted, handleLoad, handleError, retry } = useOnlineLoad();
+  const { status, isStarted, handleLoad, handleError, retryLoad } = useOnlineLoad();
   const [mapType, setMapType] = useState<MapViewProps['mapType']>('standard');
 
   if (!MapView || status === 'offline' || status === 'failed') {
@@ -41,7 +41,7 @@ export function PlaceMap({ title, place }: { title: string; place: GeoPlace }): 
         icon={isOffline ? 'offline' : 'map'}
         title={t(isOffline ? 'offlineTitle' : 'failedTitle')}
         body={t('body')}
-        action={MapView ? { label: t('common:retry'), onPress: retry } : undefined}
+        action={MapView ? { label: t('common:retry'), onPress: retryLoad } : undefined}
       >
         <Coordinates place={place} />
       </StateView>

@@ -4,7 +4,7 @@ export type SectionName = 'results' | 'suggestions' | 'meanings';
 export type ResultItem =
   { type: 'label'; section: SectionName } | { type: 'entry'; section: SectionName; row: EntryRow };
 
-/** Past this many results, suggestions would be out of sight below them. */
+/** Past this many results, suggestions would be off screen below them. */
 const VISIBLE_RESULT_COUNT = 5;
 
 function createSection(section: SectionName, rows: EntryRow[], hasLabel = true): ResultItem[] {

@@ -5,20 +5,20 @@ import { View } from 'react-native';
 import { AppText, Icon, Raised } from '../../components';
 import { borderWidths, createStyles, radii, sizes, spacing } from '../../theme';
 
-const ROOMY_CARD_HEIGHT = 132;
+const LARGE_CARD_HEIGHT = 132;
 
 interface DictionaryCardProps {
   dictionary: DictionaryName;
   card: SummaryCard;
   /** On a tablet: a taller card with a longer excerpt. */
-  isRoomy: boolean;
+  isLarge: boolean;
   onPress(): void;
 }
 
 export function DictionaryCard({
   dictionary,
   card: { count, excerpt },
-  isRoomy,
+  isLarge,
   onPress,
 }: DictionaryCardProps): ReactElement {
   const styles = useStyles();
@@ -27,7 +27,7 @@ export function DictionaryCard({
   const isEmpty = count === 0;
   const isLeading = dictionary === 'definitions';
 
-  const cardStyle = [styles.card, isLeading && styles.leadingCard, isRoomy && styles.roomyCard];
+  const cardStyle = [styles.card, isLeading && styles.leadingCard, isLarge && styles.largeCard];
 
   const title = (
     <View style={styles.title}>
@@ -79,7 +79,7 @@ export function DictionaryCard({
       <AppText
         variant={isLeading ? 'reading' : 'excerpt'}
         color={isLeading ? 'textPrimary' : 'textSecondary'}
-        numberOfLines={isLeading || isRoomy ? 4 : 2}
+        numberOfLines={isLeading || isLarge ? 4 : 2}
       >
         {excerpt}
       </AppText>
@@ -91,7 +91,7 @@ const useStyles = createStyles(({ colors }) => ({
   card: { flex: 1 },
   // The basis stands for the gap between the two cells that it covers.
   leadingCard: { flexGrow: 2, flexBasis: spacing.sm },
-  roomyCard: { minHeight: ROOMY_CARD_HEIGHT },
+  largeCard: { minHeight: LARGE_CARD_HEIGHT },
   face: {
     gap: spacing.xs,
     paddingVertical: spacing.md,

@@ -74,7 +74,7 @@ function LoadedSummary({
         key={dictionary}
         dictionary={dictionary}
         card={cards[dictionary]}
-        isRoomy={columnCount === MAX_COLUMN_COUNT && !isShort}
+        isLarge={columnCount === MAX_COLUMN_COUNT && !isShort}
         onPress={() =>
           navigation.push('Dictionary', { entryId: entry.id, dictionary, matchedForm })
         }

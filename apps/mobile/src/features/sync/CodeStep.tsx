@@ -26,7 +26,7 @@ export function CodeStep({ email, onSession, onChangeEmail }: CodeStepProps): Re
 
   const verification = useMutation({
     mutationFn: async (digits: string) => {
-      // An incomplete code would use up one of the allowed attempts.
+      // An incomplete code would consume one of the allowed attempts.
       if (digits.length < CODE_LENGTH)
         throw new SyncError('invalidCode', `Expected ${CODE_LENGTH} digits; got ${digits.length}`);
       await onSession(await controller.verifyCode(email, digits));

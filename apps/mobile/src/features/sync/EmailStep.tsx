@@ -19,7 +19,7 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }: EmailStepProps):
   const { t } = useTranslation('sync');
   const controller = useSyncController();
   const request = useMutation({
-    // The server owns the rules for an address: this check only spares a request.
+    // The server validates `email`: this check only avoids a request.
     mutationFn: async () => {
       if (!email.includes('@')) throw new SyncError('invalidEmail', 'email has no "@"');
       await controller.requestCode(email.trim());

@@ -13,7 +13,7 @@ import { callWithTimeout } from './callWithTimeout';
 import { syncFavorites } from './syncFavorites';
 import type { SyncFailure, SyncState } from './syncSlice';
 
-export const SYNC_DEBOUNCE_MS = 5000;
+const SYNC_DEBOUNCE_MS = 5000;
 
 export interface SyncDependencies extends Pick<
   AppServices,
@@ -161,7 +161,7 @@ export class SyncController {
     } catch (error) {
       const failure = classifyFailure(error);
       if (!signal.aborted) onStateChange({ failure });
-      // If the deletion fails, the next sync meets the same refusal and tries again.
+      // If the deletion fails, the next sync gets the same 401 and retries it.
       if (failure === 'sessionExpired') await this.expireSession().catch(() => undefined);
     } finally {
       onStateChange({ isSyncing: false });

@@ -1,6 +1,6 @@
 import { SyncError } from '../../api';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** Aborts `call` after the timeout, or as soon as `parentSignal` aborts. */
 export async function callWithTimeout<Result>(

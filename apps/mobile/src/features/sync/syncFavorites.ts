@@ -9,7 +9,7 @@ import {
 } from '../../database';
 import { callWithTimeout } from './callWithTimeout';
 
-export const PUSH_BATCH_SIZE = 200;
+const PUSH_BATCH_SIZE = 200;
 
 export interface SyncContext {
   database: UserDatabase;

@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 import countBy from 'lodash/countBy';
 import seedrandom from 'seedrandom';
 import {
-  createDiscoveryDrawer,
+  createDiscoverySampler,
   createGame,
   DISCOVERY_SCHEMA,
   getDayNumber,
@@ -24,7 +24,7 @@ function createPool(poolSize: number) {
 }
 
 async function drawIds(poolSize: number, drawCount: number, seed: string) {
-  const drawDiscovery = createDiscoveryDrawer(createPool(poolSize), 'rare', seedrandom(seed));
+  const drawDiscovery = createDiscoverySampler(createPool(poolSize), 'rare', seedrandom(seed));
   const ids = [];
   while (ids.length < drawCount) ids.push((await drawDiscovery())!.id);
   return ids;
@@ -45,12 +45,12 @@ test.each([51, 60, 500])('none of the last 50 is repeated in a pool of %i', asyn
   );
 });
 
-test('a pool smaller than 50 is gone through before any repeat', async () => {
+test('a pool smaller than 50 is exhausted before any repeat', async () => {
   expect(new Set((await drawIds(7, 21, 'a')).slice(14)).size).toBe(7);
 });
 
 test('an empty pool gives null', async () => {
-  expect(await createDiscoveryDrawer(createPool(5), 'city')()).toBeNull();
+  expect(await createDiscoverySampler(createPool(5), 'city')()).toBeNull();
 });
 
 test('a game has ten distinct questions', async () => {

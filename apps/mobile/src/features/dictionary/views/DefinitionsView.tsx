@@ -33,7 +33,7 @@ export function DefinitionsView({ page, entry }: ViewProps<'definitions'>): Reac
     ];
     return createSectionRows(section, parts.filter(Boolean).join(' · '));
   });
-  const adviceRows = [
+  const usageRows = [
     ...(page.usageNotes.length > 0 ? [<SectionLabel key="notes" title={t('usageNotes')} />] : []),
     ...page.usageNotes.map((note, index) => <UsageNoteRow key={`note-${index}`} note={note} />),
     ...(page.articles.length > 0
@@ -42,10 +42,10 @@ export function DefinitionsView({ page, entry }: ViewProps<'definitions'>): Reac
     ...page.articles.map((article) => <ArticleRow key={article.id} article={article} />),
   ];
 
-  // The advice follows the first, short list of senses, where a writer still sees it.
+  // The usage notes follow the first, short list of senses, where a writer still sees them.
   const rows = edited
-    ? [...createSectionRows(edited, t('essentials')), ...adviceRows, ...sourcedRows]
-    : [...sourcedRows, ...adviceRows];
+    ? [...createSectionRows(edited, t('essentials')), ...usageRows, ...sourcedRows]
+    : [...sourcedRows, ...usageRows];
   return <PageList rows={rows} sources={page.sources} />;
 }
 

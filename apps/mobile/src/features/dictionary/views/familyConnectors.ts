@@ -4,15 +4,15 @@ export type Connector = 'none' | 'pass' | 'branch' | 'last';
 /** Returns, for each member in depth-first order, one connector for each level of its indentation. */
 export function createConnectors(depths: number[]): Connector[][] {
   // Walking backwards tells, for each level, whether a sibling follows.
-  let hasFollower: boolean[] = [];
+  let hasNextSibling: boolean[] = [];
   return [...depths]
     .reverse()
     .map((depth) => {
       const connectors = Array.from({ length: depth }, (_, level): Connector => {
-        if (level === depth - 1) return hasFollower[level] ? 'branch' : 'last';
-        return hasFollower[level] ? 'pass' : 'none';
+        if (level === depth - 1) return hasNextSibling[level] ? 'branch' : 'last';
+        return hasNextSibling[level] ? 'pass' : 'none';
       });
-      hasFollower = connectors.map((connector) => connector !== 'none');
+      hasNextSibling = connectors.map((connector) => connector !== 'none');
       return connectors;
     })
     .reverse();

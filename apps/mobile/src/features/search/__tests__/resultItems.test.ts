@@ -16,7 +16,7 @@ test.each([
   expect(findMatchRange(text, query)).toEqual(expected);
 });
 
-test('suggestions stay in sight above a long list of results', () => {
+test('suggestions stay visible above a long list of results', () => {
   const response = {
     results: createRows(1, 2, 3, 4, 5, 6),
     suggestions: createRows(9),

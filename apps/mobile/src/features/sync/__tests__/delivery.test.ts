@@ -70,7 +70,7 @@ describe('batches', () => {
     expect(phone.state.rejectionCodes).toEqual(['labelTooLong']);
   });
 
-  test('a row refused by a full account is accepted once there is room', async () => {
+  test('a row refused by a full account is accepted once it has capacity', async () => {
     client.limits.maxFavorites = 1;
     await shareWords(2);
     await shareWords(1);
