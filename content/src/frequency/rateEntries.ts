@@ -95,7 +95,9 @@ function discountLiteralUses(entry: MergedEntry, frequency: number): number {
 /** Such a word owes its count to other uses: "hui" to "aujourd’hui", "week" to "week-end". */
 function isDoubtfulWord(entry: MergedEntry, morphology: Morphology): boolean {
   if (entry.edited || isFunctionWord(entry)) return false;
-  const isObscure = entry.frequencyBand === null && !morphology.isAttested(entry);
+  // An elided phrase owes its count to its literal uses: the adverb "jusqu’à" to the preposition.
+  const isObscure =
+    (entry.frequencyBand === null || entry.lemma.includes('’')) && !morphology.isAttested(entry);
   return isObscure || entry.lemma.length === 1 || listSenses(entry).every(isMarginal);
 }
 

@@ -6,7 +6,7 @@ const OFFENSIVE_REGISTERS = ['péj.', 'vulg.', 'injur.'];
 
 /** Slurs whose senses the sources leave unlabelled, or label as merely familiar or dated. */
 const SLUR_PATTERN =
-  /(?:^|[ ’-])(?:nègres?|négresses?|négros?|négrillon\p{L}*|négroïdes?|bougnoul\p{L}*|bicots?|youpin\p{L}*|youtres?|chinetoques?|niakoués?|bamboulas?|moricaude?s?|pédés?|pédégouines?|moukères?|fatmas?|tarlouzes?|tantouzes?|gouin\p{L}+|travelos?|mongolien(?:ne)?s?|romanichel\p{L}*|boches?|ritale?s?|polaks?)(?:$|[ ,-])/u;
+  /(?:^|[ ’-])(?:nègres?|négresses?|négros?|négrillon\p{L}*|négroïdes?|bougnoul\p{L}*|bicots?|youpin\p{L}*|juiveries?|(?:dés)?enjuiv\p{L}+|(?:dé)?juiviser|youtres?|chinetoques?|niakoués?|bamboulas?|moricaude?s?|pédés?|pédégouines?|moukères?|fatmas?|tarlouzes?|tantouzes?|gouin\p{L}+|travelos?|mongolien(?:ne)?s?|romanichel\p{L}*|boches?|ritale?s?|polaks?)(?:$|[ ,-])/u;
 
 /** Groups of people by origin, religion, sexuality or disability. */
 const GROUP = `(?:${`arabe maghrébin nord-africain africain noir juif juive israélite musulman asiatique
