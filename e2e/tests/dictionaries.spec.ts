@@ -112,3 +112,14 @@ test('a link opens its word above the search screen', async ({ app, page }) => {
   await app.getButton('Retour').click();
   await expect(page.getByRole('searchbox')).toBeVisible();
 });
+
+test('a tablet turned upright keeps showing the Summary', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await app.launch();
+  await app.openWord('table');
+
+  await page.setViewportSize({ width: 820, height: 1180 });
+
+  await expect(app.getButton('Retour')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'table', exact: true })).toBeVisible();
+});

@@ -45,3 +45,16 @@ test('an article keeps its position across a rotation', async ({ app, page }) =>
 
   await expect(heading).toBeInViewport();
 });
+
+test('a tablet turned upright keeps showing the article', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await app.launch();
+  await app.getTab('Guides').click();
+  await page.getByRole('searchbox', { name: 'Rechercher dans les guides' }).fill('covid');
+  await app.getButton(/^Le covid/).click();
+
+  await page.setViewportSize({ width: 820, height: 1180 });
+
+  await expect(app.getButton('Retour')).toBeVisible();
+  await expect(app.getCurrentPage().getByRole('heading', { level: 1 })).toHaveText(/^Le covid/);
+});

@@ -12,7 +12,8 @@ export type StackParamList = {
   Discoveries: undefined;
   Favorites: undefined;
   History: undefined;
-  Summary: { entryId: number; query?: string; matchedForm?: string };
+  /** `recordedEntryId` is an entry whose view the history already has. */
+  Summary: { entryId: number; query?: string; matchedForm?: string; recordedEntryId?: number };
   Dictionary: { entryId: number; dictionary: DictionaryName; matchedForm?: string };
   Encyclopedia: { title: string };
   Map: { entryId: number };

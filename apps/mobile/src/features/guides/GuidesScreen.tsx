@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, QueryView, Screen, SearchHeader, SplitView, StateView } from '../../components';
-import { useDebouncedValue } from '../../hooks';
+import { useDebouncedValue, useDetailHandoff } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { createStyles, durations, useLayout } from '../../theme';
 import { ArticlePane } from './ArticleScreen';
@@ -19,6 +19,10 @@ export function GuidesScreen({ navigation }: ScreenProps<'Guides'>): ReactElemen
   const [selectedId, setSelectedId] = useState<number | null>(null);
   const searchedQuery = useDebouncedValue(query, durations.searchDebounce).trim();
   const isSearching = searchedQuery !== '';
+
+  useDetailHandoff(
+    () => selectedId !== null && navigation.push('Article', { articleId: selectedId }),
+  );
 
   function openArticle(articleId: number): void {
     Keyboard.dismiss();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton, Screen, SearchHeader, SplitView, StateView } from '../../components';
-import { useDebouncedValue } from '../../hooks';
+import { useDebouncedValue, useDetailHandoff } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { durations, useLayout } from '../../theme';
 import { useRecordView } from '../history';
@@ -25,6 +25,11 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   useEffect(() => {
     if (route.params) dispatch(setQuery(route.params.query));
   }, [dispatch, route.params]);
+
+  useDetailHandoff(
+    () =>
+      selection && navigation.push('Summary', { ...selection, recordedEntryId: selection.entryId }),
+  );
 
   const openEntry = useCallback(
     ({ id, lemma, matchedForm }: EntryRow, resultQuery = '') => {

@@ -7,14 +7,14 @@ import { SummaryView } from './SummaryView';
 import { useSummary } from './useSummary';
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactElement {
-  const { entryId, query } = route.params;
+  const { entryId, query, recordedEntryId } = route.params;
   const entry = useSummary(entryId).data?.entry;
   const recordView = useRecordView();
 
   useEffect(() => {
     // `entry` is still the previous one while a new `entryId` loads.
-    if (entry?.id === entryId) recordView(entry, query);
-  }, [entry, entryId, query, recordView]);
+    if (entry?.id === entryId && entryId !== recordedEntryId) recordView(entry, query);
+  }, [entry, entryId, query, recordedEntryId, recordView]);
 
   return (
     <Screen>
