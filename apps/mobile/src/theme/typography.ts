@@ -25,7 +25,7 @@ const TYPE_STYLES = {
   label: { fontFamily: fonts.sansMedium, fontSize: 15.5, lineHeight: 21 },
   body: { fontFamily: fonts.sans, fontSize: 14, lineHeight: 21 },
   control: { fontFamily: fonts.sansBold, fontSize: 13.5, lineHeight: 18 },
-  cardTitle: { fontFamily: fonts.sansBold, fontSize: 12.5, lineHeight: 18, letterSpacing: -0.1 },
+  cardTitle: { fontFamily: fonts.sansBold, fontSize: 12.5, lineHeight: 18, letterSpacing: -0.3 },
   footnote: { fontFamily: fonts.sans, fontSize: 12.5, lineHeight: 18 },
   tabLabel: { fontFamily: fonts.sansBold, fontSize: 10, lineHeight: 14 },
   sectionLabel: {

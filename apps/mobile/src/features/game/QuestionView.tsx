@@ -45,6 +45,21 @@ export function QuestionView({ state, question, dispatch }: QuestionViewProps): 
     if (feedback !== 'skipped') playHaptic(feedback === 'correct' ? 'success' : 'error');
   }, [feedback, message, playHaptic]);
 
+  // Pinned above the field where there is room, so that the keyboard never hides a hint or a verdict.
+  const answerSlots = (
+    <View style={[styles.answer, isShort && styles.half]}>
+      <LetterSlots
+        answer={answer}
+        guess={guess}
+        revealedCount={hasAnswer ? answer.length : hintCount}
+        revealedColor={hasAnswer ? messageColor : 'accentText'}
+      />
+      <AppText variant={feedback ? 'control' : 'footnote'} color={messageColor} isCentered>
+        {message}
+      </AppText>
+    </View>
+  );
+
   return (
     <>
       <StackHeader title={t('progress', { number: index + 1, total: questions.length })}>
@@ -71,20 +86,11 @@ export function QuestionView({ state, question, dispatch }: QuestionViewProps): 
               </AppText>
             </Card>
           </Entrance>
-          <View style={[styles.answer, isShort && styles.half]}>
-            <LetterSlots
-              answer={answer}
-              guess={guess}
-              revealedCount={hasAnswer ? answer.length : hintCount}
-              revealedColor={hasAnswer ? messageColor : 'accentText'}
-            />
-            <AppText variant={feedback ? 'control' : 'footnote'} color={messageColor} isCentered>
-              {message}
-            </AppText>
-          </View>
+          {isShort && answerSlots}
         </Column>
       </ScrollView>
       <Column width={width} style={[styles.footer, isShort && styles.row]}>
+        {!isShort && answerSlots}
         <View style={[styles.row, styles.entry, isShort && styles.half]}>
           <View style={styles.half}>
             <TextField
@@ -141,9 +147,9 @@ const useStyles = createStyles(() => ({
   body: { gap: spacing.xl, paddingTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   half: { flex: 1 },
-  prompt: { gap: spacing.sm, padding: spacing.xl, borderRadius: radii.card },
+  prompt: { gap: spacing.xs, borderRadius: radii.card },
   compactPrompt: { gap: 0, paddingVertical: spacing.sm },
-  answer: { gap: spacing.md },
+  answer: { gap: spacing.sm },
   footer: { gap: spacing.sm, paddingVertical: spacing.sm },
   entry: { minHeight: sizes.header, alignItems: 'flex-start' },
   button: { flexGrow: 1, flexShrink: 1 },
