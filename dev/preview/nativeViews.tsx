@@ -26,7 +26,7 @@ export function MapViewStandIn({
     <View testID="map-view" style={styles.box}>
       <Icon name="map" size="xl" color="accentText" />
       <AppText variant="heading">{title}</AppText>
-      <AppText>{`MapView stand-in: ${mapType}, zoom ${place.zoom}`}</AppText>
+      <AppText isCentered>{`MapView stand-in: ${mapType}, zoom ${place.zoom}`}</AppText>
     </View>
   );
 }

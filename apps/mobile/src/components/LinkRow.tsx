@@ -30,5 +30,5 @@ const useStyles = createStyles(() => ({
     justifyContent: 'flex-start',
     gap: spacing.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: spacing.sm },
 }));

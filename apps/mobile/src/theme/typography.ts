@@ -62,6 +62,7 @@ export const MAX_TEXT_SCALES: Partial<Record<TextVariant, number>> = {
   cardWord: 1.4,
   tabTitle: 1.2,
   title: 1.5,
+  heading: 1.75,
   headerTitle: 1.4,
   tabLabel: 1.05,
   button: 1.5,

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useTheme } from './ThemeProvider';
 
 const SPLIT_MIN_WIDTH = 1000;
+const LARGE_TEXT_MIN_SCALE = 1.5;
 const SHORT_MAX_HEIGHT = 500;
 
 export interface Layout {
@@ -11,6 +12,8 @@ export interface Layout {
   isShort: boolean;
   /** The system's font scale times the app's text size setting. */
   fontScale: number;
+  /** Text is so large that decorations give way and columns stack. */
+  hasLargeText: boolean;
 }
 
 export function useLayout(): Layout {
@@ -21,6 +24,7 @@ export function useLayout(): Layout {
     isSplit: width >= SPLIT_MIN_WIDTH && width > height && !isShort,
     isShort,
     fontScale: fontScale * textScale,
+    hasLargeText: fontScale * textScale >= LARGE_TEXT_MIN_SCALE,
   };
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Raised, Touchable, type IconName } from '../../components';
-import { borderWidths, createStyles, radii, sizes, spacing } from '../../theme';
+import { borderWidths, createStyles, radii, sizes, spacing, useLayout } from '../../theme';
 import type { TreeNode } from './guideTree';
 
 const GUIDE_ICONS: Record<string, IconName> = {
@@ -28,6 +28,7 @@ interface BranchRowProps {
 export function GuideRow({ node, isExpanded, onPress }: BranchRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('guides');
+  const { hasLargeText } = useLayout();
   return (
     <Raised
       accessibilityLabel={`${node.title}, ${t('articleCount', { count: node.articleCount })}`}
@@ -38,13 +39,15 @@ export function GuideRow({ node, isExpanded, onPress }: BranchRowProps): ReactEl
       style={styles.guide}
       faceStyle={styles.guideFace}
     >
-      <View style={[styles.badge, isExpanded && styles.expandedBadge]}>
-        <Icon
-          name={GUIDE_ICONS[node.guide] ?? 'guides'}
-          size="lg"
-          color={isExpanded ? 'textOnAccent' : 'accentText'}
-        />
-      </View>
+      {!hasLargeText && (
+        <View style={[styles.badge, isExpanded && styles.expandedBadge]}>
+          <Icon
+            name={GUIDE_ICONS[node.guide] ?? 'guides'}
+            size="lg"
+            color={isExpanded ? 'textOnAccent' : 'accentText'}
+          />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText variant="heading">{node.title}</AppText>
         <AppText variant="footnote" color="textSecondary">

@@ -42,7 +42,7 @@ export function DictionaryCard({
           <AppText
             variant="footnote"
             color="textSecondary"
-          >{` ·\u00a0${t('common:number', { value: count })}`}</AppText>
+          >{`\u2009·\u202f${t('common:number', { value: count })}`}</AppText>
         )}
       </AppText>
     </View>

@@ -44,5 +44,5 @@ export function SummaryHeading({ entry }: { entry: Entry }): ReactElement {
 const useStyles = createStyles(() => ({
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   pronunciation: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 }));

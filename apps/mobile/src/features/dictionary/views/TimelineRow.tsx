@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { AppText } from '../../../components';
-import { borderWidths, createStyles, sizes, spacing, useTheme } from '../../../theme';
+import { borderWidths, createStyles, sizes, spacing, useLayout, useTheme } from '../../../theme';
 
 interface TimelineRowProps {
   period: string;
@@ -16,11 +16,16 @@ interface TimelineRowProps {
 export function TimelineRow({ period, form, isFirst, isLast }: TimelineRowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const { t } = useTranslation('dictionary');
   const stroke = { stroke: colors.accent, strokeWidth: borderWidths.ring };
   return (
     <View accessible style={styles.row}>
-      <AppText variant="control" color="accentText" style={styles.period}>
+      <AppText
+        variant="control"
+        color="accentText"
+        style={[styles.period, hasLargeText && styles.widePeriod]}
+      >
         {period}
       </AppText>
       <View aria-hidden style={styles.axis}>
@@ -55,6 +60,7 @@ export function TimelineRow({ period, form, isFirst, isLast }: TimelineRowProps)
 const useStyles = createStyles(() => ({
   row: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   period: { flex: 1, textAlign: 'right' },
+  widePeriod: { flex: 2.4 },
   axis: { width: spacing.xxl, alignSelf: 'stretch' },
   form: { flex: 2, paddingVertical: spacing.sm },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HtmlNode } from 'react-native-htmlview';
 import { AppText, Aside, Card, Icon } from '../../../components';
-import { borderWidths, createStyles, radii, spacing } from '../../../theme';
+import { borderWidths, createStyles, radii, spacing, useLayout } from '../../../theme';
 import { InlineText } from './InlineText';
 
 export type BoxKind = 'rule' | 'note' | 'warning' | 'region' | 'model';
@@ -79,20 +79,25 @@ export function ListItem({ kind, marker, children }: ListItemProps): ReactElemen
 
 export function Table({ node }: { node: HtmlNode }): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const rows = (node.children ?? []).flatMap((group) => group.children ?? []);
   return (
     <View style={styles.table}>
       {rows.map((row, rowIndex) => (
         <View
           key={rowIndex}
-          style={[styles.tableRow, rowIndex === 0 ? styles.headRow : styles.bodyRow]}
+          style={[
+            styles.tableRow,
+            hasLargeText && styles.stackedRow,
+            rowIndex === 0 ? styles.headRow : styles.bodyRow,
+          ]}
         >
           {row.children?.map((cell, index) => (
             <InlineText
               key={index}
               nodes={cell.children}
               variant={rowIndex === 0 ? 'control' : 'excerpt'}
-              style={styles.cell}
+              style={!hasLargeText && styles.cell}
             />
           ))}
         </View>
@@ -123,6 +128,7 @@ const useStyles = createStyles(({ colors, typography }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  stackedRow: { flexDirection: 'column', gap: 0 },
   headRow: { backgroundColor: colors.surfaceMuted },
   bodyRow: { borderTopWidth: borderWidths.thin, borderTopColor: colors.border },
   cell: { flex: 1, minWidth: 0 },
