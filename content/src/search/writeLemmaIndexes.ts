@@ -8,6 +8,7 @@ export function writeLemmaIndexes(database: Database): void {
   database.exec(`
     INSERT INTO compound_forms SELECT DISTINCT remove_separators(normalized) AS compact, normalized
       FROM forms WHERE compact <> normalized;
+    INSERT INTO wildcard_lemmas SELECT key, normalized FROM entries;
     INSERT INTO wildcard_index (rowid, keys)
       SELECT key, join_pattern_keys(normalized) FROM entries ORDER BY key;
     INSERT INTO expression_index (rowid, words)

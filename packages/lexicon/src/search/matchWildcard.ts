@@ -8,10 +8,9 @@ const MAX_WILDCARD_RESULT_COUNT = 200;
 
 const WILDCARD_SQL = `SELECT ${selectJsonArray(
   getEntryRowFields('e'),
-  `(SELECT e.key, id, lemma, category, short_definition
-    FROM wildcard_index i JOIN entries e ON e.key = i.rowid
-    WHERE wildcard_index MATCH ? AND normalized GLOB ?
-    ORDER BY i.rowid LIMIT ${MAX_WILDCARD_RESULT_COUNT}) e`,
+  `entries e WHERE e.key IN (SELECT l.key FROM wildcard_index i JOIN wildcard_lemmas l ON l.key = i.rowid
+    WHERE wildcard_index MATCH ? AND l.normalized GLOB ?
+    ORDER BY i.rowid LIMIT ${MAX_WILDCARD_RESULT_COUNT})`,
   'e.key',
 )} AS json`;
 

@@ -13,6 +13,9 @@ CREATE TABLE compound_forms (
 -- The pattern keys of each lemma. The rowid is the entry's key.
 CREATE VIRTUAL TABLE wildcard_index USING fts5 (keys, ${FULL_TEXT_OPTIONS});
 
+-- A narrow copy of entries.normalized, since a pattern can test thousands of candidates.
+CREATE TABLE wildcard_lemmas (key INTEGER PRIMARY KEY REFERENCES entries, normalized TEXT NOT NULL);
+
 -- The words of each multiword or hyphenated lemma. The rowid is the entry's key.
 CREATE VIRTUAL TABLE expression_index USING fts5 (words, prefix = '1 2', ${FULL_TEXT_OPTIONS});
 
