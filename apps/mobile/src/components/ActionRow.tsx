@@ -50,6 +50,6 @@ export function ActionRow({
 
 const useStyles = createStyles(() => ({
   row: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
+  label: { flex: 1, paddingVertical: spacing.sm },
   disabled: { opacity: opacities.disabled },
 }));

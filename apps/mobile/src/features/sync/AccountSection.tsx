@@ -69,5 +69,5 @@ export function AccountSection(): ReactElement {
 
 const useStyles = createStyles(() => ({
   address: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, paddingVertical: spacing.sm },
+  text: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 }));
