@@ -10,7 +10,7 @@ test('check 2: a typo suggests the word', async ({ app, page }) => {
   await app.launch();
   await app.search('erruers');
   await expect(page.getByRole('heading', { name: 'Vouliez-vous dire…' })).toBeVisible();
-  await expect(app.getButton(/erreur, nom féminin$/)).toBeVisible();
+  await expect(app.getButton(/\berreur, nom féminin$/)).toBeVisible();
 });
 
 test('check 3: an inflected form shows its lemma', async ({ app }) => {
