@@ -82,8 +82,9 @@ export async function listFavoriteLabels(
 ): Promise<string[]> {
   const { json } = await getOneRow<{ json: string }>(
     database,
-    `SELECT json_group_array(label ORDER BY created_at DESC, ref_id DESC) AS json
-    FROM favorites NOT INDEXED WHERE deleted = 0 AND kind = ?`,
+    // A subquery sorts faster than an aggregate's own ORDER BY, and SQLite keeps its order here.
+    `SELECT json_group_array(label) AS json FROM (SELECT label FROM favorites NOT INDEXED
+      WHERE deleted = 0 AND kind = ? ORDER BY created_at DESC, ref_id DESC)`,
     [kind],
   );
   return JSON.parse(json) as string[];

@@ -131,6 +131,8 @@ describe('wildcards', () => {
     ['porte?monnaie', []],
     ['lumière *', ['lumière noire']],
     ['*r*r*r', ['erreur', 'terreur']],
+    ['*t*r*e*', ['être', 'connaître', 'terreur', 'orthographe']],
+    ['*r*t*r*e*', ['orthographe']],
     ['?????*reur', []],
     ['???*reur', ['terreur']],
     ['[a-z]*', []],

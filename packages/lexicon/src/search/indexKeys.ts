@@ -67,6 +67,16 @@ function getCountKey(character: string, count: number): string {
   return `u${character.codePointAt(0)}x${count}`;
 }
 
+/** Stands for the letter `first` anywhere before the letter `second`. */
+function getOrderKey(first: string, second: string): string {
+  return `${first}before${second}`;
+}
+
+/** Only the commonest letters have order keys: any other letter leaves few candidates by itself. */
+function listCommonLetters(text: string): string[] {
+  return text.match(/[aeinorst]/g) ?? [];
+}
+
 function countOccurrences(characters: string[], character: string): number {
   return characters.filter((other) => other === character).length;
 }
@@ -80,6 +90,9 @@ function partitionKeys(keys: string[], text: string): string[] {
 export function getLemmaPatternKeys(normalized: string): string[] {
   const keys = [
     getLengthKey(normalized),
+    ...listCommonLetters(normalized).flatMap((first, index, letters) =>
+      letters.slice(index + 1).map((second) => getOrderKey(first, second)),
+    ),
     ...listBigrams(BOUNDARY + encodeNonLetters(normalized) + BOUNDARY),
     ...[...normalized].flatMap((character, index, characters) => [
       getMinLengthKey(index + 1),
@@ -103,6 +116,13 @@ export function getRequiredPatternKeys(pattern: string): string[] {
     const count = countOccurrences(characters, character);
     if (count > 1 || literals.includes(character)) keys.push(getCountKey(character, count));
   }
+  const isolatedLetters = literals
+    .filter((literal) => literal.length === 1)
+    .flatMap(listCommonLetters);
+  isolatedLetters.forEach((letter, index) => {
+    const previousLetter = isolatedLetters[index - 1];
+    if (previousLetter) keys.push(getOrderKey(previousLetter, letter));
+  });
   if (!pattern.includes('*')) keys.push(getLengthKey(pattern));
   else if (pattern.includes('?'))
     keys.push(getMinLengthKey([...pattern.replace(/\*/g, '')].length));

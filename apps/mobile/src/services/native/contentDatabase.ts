@@ -59,6 +59,7 @@ export async function openContentDatabase(
     onInstallStart,
   );
   const database = await openSqliteFile(directory, fileName);
-  await database.executeScript('PRAGMA query_only = ON');
+  // 16 MB of page cache, as in the benchmarks: the default of 2 MB is smaller than the search tables.
+  await database.executeScript('PRAGMA query_only = ON; PRAGMA cache_size = -16000');
   return database;
 }
