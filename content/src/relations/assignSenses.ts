@@ -8,7 +8,6 @@ import type { Vocabulary } from './types';
 /** The best sense must score this many times the second. */
 const MINIMUM_MARGIN = 1.8;
 const MINIMUM_SCORE = 1;
-/** A word of an edited sense must be able to stand in its example. */
 const MINIMUM_EDITED_SCORE = 1.5;
 const MINIMUM_EDITED_SEED_COUNT = 3;
 /** A word with many senses has links to the seeds through several of them. */

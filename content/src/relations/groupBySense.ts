@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import upperFirst from 'lodash/upperFirst';
 import { appendToGroup } from '../collections';
 import type { LexiconEntry, LexiconSense } from '../lexicon/types';
@@ -15,7 +16,10 @@ const REMAINDER_HEADINGS = { synonyms: 'Autres synonymes', antonyms: 'Autres ant
 /** Longer definitions name a genus or a circumstance, not a synonym. */
 const MAXIMUM_GLOSS_WORD_COUNT = 4;
 
-/** The words of each sense. Those of no known sense are under their term. */
+/**
+ * The words of each sense. Those of no known sense are under their term, and those assigned to an
+ * edited sense are under its first synonym: only the edited words are known to fit its example.
+ */
 type WordsBySense = Map<LexiconSense | Term, RelatedWord[]>;
 
 function listGroupSenses({ entry, senses }: Term): LexiconSense[] {
@@ -88,7 +92,11 @@ function assignWords(
 
     for (const candidate of unassigned) {
       const sense = selectSense(candidate.term, origin, profiles, graphs.vocabulary);
-      appendToGroup(wordsBySense, sense ?? origin, candidate);
+      const key =
+        sense && entry.edited && relation === 'synonyms'
+          ? wordsBySense.get(sense)?.[0]?.term
+          : sense;
+      appendToGroup(wordsBySense, key ?? origin, candidate);
     }
   }
   return wordsBySense;
@@ -102,10 +110,17 @@ function createGroups(
   const [plainTerm, pronominalTerm] = origins;
   if (!plainTerm || wordsBySense.size === 0) return [];
   const senses = plainTerm.entry.edited?.senses ?? origins.flatMap((origin) => origin.senses);
+  const neighborTerms = uniq(
+    senses.flatMap((sense) => wordsBySense.get(sense)?.[0]?.term ?? []),
+  ).filter((term) => !origins.includes(term));
   const groups = [
     ...senses.map((sense) => ({
       heading: wordsBySense.has(sense) ? formatSenseHeading(sense.definition) : null,
       words: wordsBySense.get(sense) ?? [],
+    })),
+    ...neighborTerms.map((term) => ({
+      heading: `Proches de «\u00a0${term.text}\u00a0»`,
+      words: wordsBySense.get(term) ?? [],
     })),
     {
       heading: upperFirst(pronominalTerm?.text),

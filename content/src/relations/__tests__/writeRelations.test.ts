@@ -40,7 +40,7 @@ describe('synonyms', () => {
     ]);
   });
 
-  test('a word linked to the words of one sense joins it, and another goes in the last group', () => {
+  test('a word linked to the words of one sense follows it, and another goes in the last group', () => {
     const { getPage } = runStage([
       ERREUR,
       ...ERREUR_TARGETS,
@@ -48,7 +48,8 @@ describe('synonyms', () => {
       createWord('illusion', 'Erreur des sens.', { synonyms: ['erreur', 'méprise'] }),
     ]);
     expect(getPage('erreur', 'synonyms').slice(1)).toEqual([
-      ['Acte maladroit', 'bévue, impair, gaffe, bourde'],
+      ['Acte maladroit', 'bévue, impair, gaffe'],
+      ['Proches de «\u00a0bévue\u00a0»', 'bourde'],
       ['Autres synonymes', 'illusion'],
     ]);
   });
