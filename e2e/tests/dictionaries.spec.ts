@@ -123,3 +123,19 @@ test('a tablet turned upright keeps showing the Summary', async ({ app, page }) 
   await expect(app.getButton('Retour')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'table', exact: true })).toBeVisible();
 });
+
+test('rotation keeps the position in a dictionary page', async ({ app, page }) => {
+  await app.launch();
+  await app.openDictionary('aller', 'Conjugaison');
+  const tense = page.getByTestId('indicatif/passé simple');
+  await app.getCurrentPage().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    await page.waitForTimeout(200);
+    expect((await tense.boundingBox({ timeout: 500 }))!.y).toBeLessThan(100);
+  }).toPass({ intervals: [0] });
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(tense).toBeInViewport();
+});
